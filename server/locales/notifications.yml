@@ -1,0 +1,4 @@
+_version: 2
+notifications.booked.title:
+  en: New cleaning
+  pt-BR: Nova limpeza

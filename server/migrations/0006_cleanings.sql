@@ -1,0 +1,75 @@
+CREATE TYPE cleaning_status AS ENUM ('scheduled', 'in_progress', 'finished', 'cancelled');
+CREATE TYPE cancellation_source AS ENUM ('sync', 'owner');
+CREATE TYPE confirmation_status AS ENUM ('undelivered', 'delivered', 'confirmed', 'declined');
+
+CREATE TABLE cleanings (
+    id uuid PRIMARY KEY,
+    owner_id uuid NOT NULL,
+    house_id uuid NOT NULL,
+    -- NULL for a cleaning that the owner added by hand.
+    reservation_id uuid,
+    cleaner_id uuid,
+    -- The house-local date of checkout_at.
+    checkout_date date NOT NULL,
+    checkout_at timestamptz NOT NULL,
+    next_checkin_at timestamptz,
+    same_day boolean NOT NULL DEFAULT false,
+    checkout_overridden boolean NOT NULL DEFAULT false,
+    checkin_overridden boolean NOT NULL DEFAULT false,
+    status cleaning_status NOT NULL DEFAULT 'scheduled',
+    cancelled_by cancellation_source,
+    confirmation_status confirmation_status NOT NULL DEFAULT 'undelivered',
+    -- The date changed while the cleaning belonged to its current cleaner.
+    date_changed boolean NOT NULL DEFAULT false,
+    started_at timestamptz,
+    finished_at timestamptz,
+    notes text NOT NULL DEFAULT '',
+    -- NULL until Finish freezes the house's fee.
+    fee_cents bigint,
+    created_at timestamptz NOT NULL,
+    CHECK ((status = 'cancelled') = (cancelled_by IS NOT NULL)),
+    CHECK ((status = 'finished') = (fee_cents IS NOT NULL)),
+    FOREIGN KEY (owner_id, house_id) REFERENCES houses (owner_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (owner_id, cleaner_id) REFERENCES cleaners (owner_id, id) ON DELETE CASCADE
+);
+
+CREATE INDEX ON cleanings (house_id, checkout_date);
+CREATE INDEX ON cleanings (cleaner_id, checkout_at);
+CREATE INDEX ON cleanings (checkout_at) WHERE status IN ('scheduled', 'in_progress');
+
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON cleanings
+FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');
+
+-- Every cleaner that a cleaning has had. Work that arrives late is accepted from any of them.
+CREATE TABLE cleaning_assignments (
+    cleaning_id uuid NOT NULL REFERENCES cleanings ON DELETE CASCADE,
+    cleaner_id uuid NOT NULL,
+    owner_id uuid NOT NULL,
+    PRIMARY KEY (cleaning_id, cleaner_id)
+);
+
+-- The two rules below are triggers so that they hold for every statement that writes a cleaning.
+CREATE FUNCTION record_cleaning_assignment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO cleaning_assignments (cleaning_id, cleaner_id, owner_id)
+    VALUES (NEW.id, NEW.cleaner_id, NEW.owner_id)
+    ON CONFLICT DO NOTHING;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER record_assignment AFTER INSERT OR UPDATE OF cleaner_id ON cleanings
+FOR EACH ROW WHEN (NEW.cleaner_id IS NOT NULL) EXECUTE FUNCTION record_cleaning_assignment();
+
+CREATE FUNCTION reset_cleaning_confirmation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.confirmation_status := 'undelivered';
+    NEW.date_changed := NEW.cleaner_id IS NOT DISTINCT FROM OLD.cleaner_id;
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER reset_confirmation BEFORE UPDATE ON cleanings
+FOR EACH ROW
+WHEN (NEW.checkout_date <> OLD.checkout_date OR NEW.cleaner_id IS DISTINCT FROM OLD.cleaner_id)
+EXECUTE FUNCTION reset_cleaning_confirmation();

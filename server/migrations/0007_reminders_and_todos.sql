@@ -1,0 +1,48 @@
+CREATE TABLE reminders (
+    id uuid PRIMARY KEY,
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+    owner_id uuid NOT NULL,
+    house_id uuid NOT NULL,
+    text text NOT NULL,
+    active boolean NOT NULL DEFAULT true,
+    FOREIGN KEY (owner_id, house_id) REFERENCES houses (owner_id, id) ON DELETE CASCADE
+);
+
+CREATE INDEX ON reminders (house_id);
+
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON reminders
+FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id');
+
+-- To-dos are archived, never deleted: queued work may still name them.
+CREATE TABLE todos (
+    id uuid PRIMARY KEY,
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+    owner_id uuid NOT NULL,
+    house_id uuid NOT NULL,
+    text text NOT NULL,
+    recurrence jsonb NOT NULL,
+    active boolean NOT NULL DEFAULT true,
+    archived boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (owner_id, house_id) REFERENCES houses (owner_id, id) ON DELETE CASCADE
+);
+
+CREATE INDEX ON todos (house_id);
+
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON todos
+FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id');
+
+CREATE TABLE todo_instances (
+    cleaning_id uuid NOT NULL REFERENCES cleanings ON DELETE CASCADE,
+    todo_id uuid NOT NULL REFERENCES todos ON DELETE CASCADE,
+    owner_id uuid NOT NULL,
+    done boolean NOT NULL DEFAULT false,
+    -- The phone's time of the last tick.
+    ticked_at timestamptz,
+    PRIMARY KEY (cleaning_id, todo_id)
+);
+
+CREATE INDEX ON todo_instances (todo_id);
+
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON todo_instances
+FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id');

@@ -1,0 +1,23 @@
+CREATE TYPE translation_status AS ENUM ('not_required', 'translated', 'failed');
+CREATE TYPE user_role AS ENUM ('owner', 'cleaner');
+
+-- A thread is the messages of one cleaner.
+CREATE TABLE messages (
+    id uuid PRIMARY KEY,
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+    owner_id uuid NOT NULL,
+    cleaner_id uuid NOT NULL,
+    sender_role user_role NOT NULL,
+    text text NOT NULL,
+    lang language_tag NOT NULL,
+    translated_text text,
+    translation_status translation_status NOT NULL,
+    created_at timestamptz NOT NULL,
+    read_at timestamptz,
+    FOREIGN KEY (owner_id, cleaner_id) REFERENCES cleaners (owner_id, id) ON DELETE CASCADE
+);
+
+CREATE INDEX ON messages (cleaner_id, sequence_number);
+
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON messages
+FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');

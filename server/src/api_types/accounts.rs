@@ -1,0 +1,43 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use validator::Validate;
+
+use super::fields::{normalize_email, trim_text, validate_currency};
+use crate::{
+    domain::{
+        language::Language,
+        limits::{MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH},
+        token::Token,
+    },
+    models::owners::Owner,
+};
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateOwnerRequest {
+    #[serde(deserialize_with = "normalize_email")]
+    #[validate(email, length(max = MAX_EMAIL_LENGTH))]
+    pub email: String,
+    #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_PASSWORD_LENGTH))]
+    pub password: String,
+    #[serde(deserialize_with = "trim_text")]
+    #[validate(length(min = 1, max = MAX_NAME_LENGTH))]
+    pub display_name: String,
+    pub language: Language,
+    #[validate(custom(function = validate_currency))]
+    pub currency: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct CreateOwnerSessionRequest {
+    #[serde(deserialize_with = "normalize_email")]
+    #[validate(length(max = MAX_EMAIL_LENGTH))]
+    pub email: String,
+    pub password: String,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct OwnerSession {
+    pub token: Token,
+    pub owner: Owner,
+}

@@ -1,0 +1,9 @@
+//! The scheduler, and one single-run function per job.
+
+pub mod calendar_sync;
+pub mod cleanup;
+pub mod delivery;
+pub mod evening_reminders;
+pub mod risk_alerts;
+pub mod thumbnails;
+pub mod translations;

@@ -1,0 +1,125 @@
+use jiff_sqlx::Timestamp;
+use serde::Serialize;
+use sqlx::PgExecutor;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::domain::{language::Language, token::Token};
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Cleaner {
+    pub id: Uuid,
+    pub owner_id: Uuid,
+    pub owner_name: String,
+    pub owner_language: Language,
+    pub currency: String,
+    pub display_name: String,
+    pub language: Language,
+    pub has_active_link: bool,
+    pub link_revoked: bool,
+    pub archived: bool,
+    pub last_seen_at: Option<Timestamp>,
+}
+
+pub struct NewCleaner<'a> {
+    pub id: Uuid,
+    pub owner_id: Uuid,
+    pub display_name: &'a str,
+    pub language: Language,
+    pub created_at: Timestamp,
+}
+
+pub struct CleanerKey {
+    pub id: Uuid,
+    pub owner_id: Uuid,
+}
+
+/// Returns false when the id exists.
+pub async fn insert_cleaner(
+    executor: impl PgExecutor<'_>,
+    cleaner: NewCleaner<'_>,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "INSERT INTO cleaners (id, owner_id, display_name, language, created_at)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT DO NOTHING",
+        cleaner.id,
+        cleaner.owner_id,
+        cleaner.display_name,
+        cleaner.language,
+        cleaner.created_at,
+    )
+    .execute(executor)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+/// Finds an archived cleaner too.
+pub async fn find_cleaner(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Uuid,
+) -> sqlx::Result<Option<Cleaner>> {
+    sqlx::query_as!(
+        Cleaner,
+        r#"SELECT cleaners.id, owner_id, owners.display_name AS owner_name,
+                  owners.language AS owner_language, owners.currency, cleaners.display_name,
+                  cleaners.language, link_token_hash IS NOT NULL AS "has_active_link!",
+                  link_revoked, archived, last_seen_at
+           FROM cleaners JOIN owners ON owners.id = owner_id
+           WHERE owner_id = $1 AND cleaners.id = $2"#,
+        owner_id,
+        cleaner_id,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// The row lock makes a concurrent revocation wait, so that it also deletes the new session.
+pub async fn lock_cleaner_by_link(
+    executor: impl PgExecutor<'_>,
+    link_token: &Token,
+) -> sqlx::Result<Option<CleanerKey>> {
+    sqlx::query_as!(
+        CleanerKey,
+        "SELECT id, owner_id FROM cleaners WHERE link_token_hash = $1 FOR SHARE",
+        link_token.compute_hash(),
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// A `link_token` of `None` revokes the link. Returns false when the owner has no such cleaner.
+pub async fn update_link_token(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Uuid,
+    link_token: Option<&Token>,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE cleaners SET link_token_hash = $3, link_revoked = $3::bytea IS NULL
+         WHERE owner_id = $1 AND id = $2 AND NOT archived",
+        owner_id,
+        cleaner_id,
+        link_token.map(Token::compute_hash),
+    )
+    .execute(executor)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+pub async fn update_last_seen(
+    executor: impl PgExecutor<'_>,
+    cleaner_id: Uuid,
+    now: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleaners SET last_seen_at = $2 WHERE id = $1",
+        cleaner_id,
+        now
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}

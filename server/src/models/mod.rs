@@ -1,0 +1,30 @@
+//! Row structs and all SQL. Every query is scoped by an owner or cleaner id, or is a job's claim.
+
+pub mod accounts;
+pub mod calendar_connections;
+pub mod calendar_sync;
+pub mod checklists;
+pub mod cleaners;
+pub mod cleaning_work;
+pub mod cleanings;
+pub mod database;
+pub mod deliveries;
+pub mod evening_reminders;
+pub mod house_lock;
+pub mod houses;
+pub mod ledger;
+pub mod messages;
+pub mod notifications;
+pub mod owners;
+pub mod photos;
+pub mod purchases;
+pub mod push_tokens;
+pub mod reminders;
+pub mod reports;
+pub mod risk_alerts;
+pub mod row_changes;
+pub mod schedule;
+pub mod sessions;
+pub mod supplies;
+pub mod todos;
+pub mod translations;

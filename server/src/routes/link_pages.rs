@@ -1,0 +1,7 @@
+use axum::Router;
+
+use crate::state::AppState;
+
+pub fn build_router() -> Router<AppState> {
+    Router::new()
+}

@@ -1,0 +1,5 @@
+use super::ApiRouter;
+
+pub fn build_router() -> ApiRouter {
+    ApiRouter::new()
+}
