@@ -1,1 +1,5 @@
+//! The text of notifications and emails, in the recipient's language.
 
+mod email;
+
+pub use email::{Email, EmailContent, render_email};

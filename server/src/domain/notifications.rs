@@ -116,3 +116,18 @@ impl NotificationBatch {
         self.notify_owner(NotificationEvent::Attention, payload);
     }
 }
+
+#[derive(Clone, Copy, Debug, Deserialize, Eq, PartialEq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum PushPlatform {
+    Ios,
+    Android,
+}
+
+#[derive(Clone, Debug, PartialEq, Serialize)]
+pub struct PushDevice {
+    /// The APNs or FCM device token.
+    pub token: String,
+    pub platform: PushPlatform,
+}

@@ -1,1 +1,5 @@
+mod email_layout;
+mod fake_mailer;
 
+#[allow(unused_imports)]
+pub use fake_mailer::FakeMailer;
