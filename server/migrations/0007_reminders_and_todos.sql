@@ -1,3 +1,4 @@
+-- A deleted reminder is archived, so that a replayed request does not create it again.
 CREATE TABLE reminders (
     id uuid PRIMARY KEY,
     sequence_number bigint GENERATED ALWAYS AS IDENTITY,
@@ -5,6 +6,7 @@ CREATE TABLE reminders (
     house_id uuid NOT NULL,
     text text NOT NULL,
     active boolean NOT NULL DEFAULT true,
+    archived boolean NOT NULL DEFAULT false,
     FOREIGN KEY (owner_id, house_id) REFERENCES houses (owner_id, id) ON DELETE CASCADE
 );
 
@@ -21,6 +23,8 @@ CREATE TABLE todos (
     house_id uuid NOT NULL,
     text text NOT NULL,
     recurrence jsonb NOT NULL,
+    -- The house-local date from which a repeating to-do counts cleanings or weekdays.
+    start_date date NOT NULL,
     active boolean NOT NULL DEFAULT true,
     archived boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
@@ -37,12 +41,18 @@ CREATE TABLE todo_instances (
     todo_id uuid NOT NULL REFERENCES todos ON DELETE CASCADE,
     owner_id uuid NOT NULL,
     done boolean NOT NULL DEFAULT false,
+    -- The cleaning's checkout date when the to-do was ticked as done.
+    done_on date,
+    ticked_by uuid,
     -- The phone's time of the last tick.
     ticked_at timestamptz,
+    -- NULL until Finish copies the to-do's text.
+    frozen_text text,
+    CHECK (done = (done_on IS NOT NULL)),
     PRIMARY KEY (cleaning_id, todo_id)
 );
 
-CREATE INDEX ON todo_instances (todo_id);
+CREATE INDEX ON todo_instances (todo_id, done_on);
 
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON todo_instances
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id');

@@ -1,1 +1,3 @@
+mod instances;
 
+pub use instances::recompute_todo_instances;
