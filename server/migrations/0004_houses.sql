@@ -4,7 +4,8 @@ CREATE TABLE houses (
     name text NOT NULL,
     address text NOT NULL DEFAULT '',
     entry_notes text NOT NULL DEFAULT '',
-    timezone text NOT NULL,
+    -- Queries convert with AT TIME ZONE, so a name that PostgreSQL lacks must fail on write.
+    timezone text NOT NULL CHECK (timestamptz 'epoch' AT TIME ZONE timezone IS NOT NULL),
     default_checkout time NOT NULL,
     default_checkin time NOT NULL,
     fee_cents bigint NOT NULL CHECK (fee_cents >= 0),

@@ -35,7 +35,11 @@ CREATE TABLE cleanings (
 
 CREATE INDEX ON cleanings (house_id, checkout_date);
 CREATE INDEX ON cleanings (cleaner_id, checkout_at);
+CREATE INDEX ON cleanings (owner_id, checkout_at);
 CREATE INDEX ON cleanings (checkout_at) WHERE status IN ('scheduled', 'in_progress');
+-- These cleanings appear on the Houses screen whatever their date.
+CREATE INDEX ON cleanings (house_id)
+WHERE status = 'in_progress' OR (status = 'scheduled' AND confirmation_status = 'declined');
 
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON cleanings
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');
@@ -48,7 +52,17 @@ CREATE TABLE cleaning_assignments (
     PRIMARY KEY (cleaning_id, cleaner_id)
 );
 
--- The two rules below are triggers so that they hold for every statement that writes a cleaning.
+-- The risks of a cleaning that its owner has been alerted to.
+CREATE TABLE risk_alerts (
+    cleaning_id uuid NOT NULL REFERENCES cleanings ON DELETE CASCADE,
+    reason text NOT NULL CHECK (
+        reason IN ('declined', 'unassigned', 'undelivered', 'start_overdue', 'finish_overdue')
+    ),
+    owner_id uuid NOT NULL,
+    PRIMARY KEY (cleaning_id, reason)
+);
+
+-- The rules below are triggers so that they hold for every statement that writes a cleaning.
 CREATE FUNCTION record_cleaning_assignment() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO cleaning_assignments (cleaning_id, cleaner_id, owner_id)
@@ -64,12 +78,22 @@ FOR EACH ROW WHEN (NEW.cleaner_id IS NOT NULL) EXECUTE FUNCTION record_cleaning_
 CREATE FUNCTION reset_cleaning_confirmation() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     NEW.confirmation_status := 'undelivered';
-    NEW.date_changed := NEW.cleaner_id IS NOT DISTINCT FROM OLD.cleaner_id;
+    NEW.date_changed := NEW.cleaner_id IS NOT DISTINCT FROM OLD.cleaner_id
+        AND NEW.checkout_date <> OLD.checkout_date;
+    -- A risk may alert again once its cause is reset. Only a new date resets an overdue cleaning.
+    DELETE FROM risk_alerts
+    WHERE cleaning_id = NEW.id AND (
+        NEW.checkout_date <> OLD.checkout_date OR reason NOT IN ('start_overdue', 'finish_overdue')
+    );
     RETURN NEW;
 END
 $$;
 
 CREATE TRIGGER reset_confirmation BEFORE UPDATE ON cleanings
 FOR EACH ROW
-WHEN (NEW.checkout_date <> OLD.checkout_date OR NEW.cleaner_id IS DISTINCT FROM OLD.cleaner_id)
+WHEN (
+    NEW.checkout_date <> OLD.checkout_date
+    OR NEW.cleaner_id IS DISTINCT FROM OLD.cleaner_id
+    OR (OLD.status = 'cancelled' AND NEW.status <> 'cancelled')
+)
 EXECUTE FUNCTION reset_cleaning_confirmation();

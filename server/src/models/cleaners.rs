@@ -76,6 +76,23 @@ pub async fn find_cleaner(
     .await
 }
 
+/// Returns false when the owner has no such unarchived cleaner. The row lock makes a concurrent
+/// removal wait, so that it also hands over what this transaction gives her.
+pub async fn lock_active_cleaner(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Uuid,
+) -> sqlx::Result<bool> {
+    let row = sqlx::query!(
+        "SELECT id FROM cleaners WHERE owner_id = $1 AND id = $2 AND NOT archived FOR SHARE",
+        owner_id,
+        cleaner_id,
+    )
+    .fetch_optional(executor)
+    .await?;
+    Ok(row.is_some())
+}
+
 /// The row lock makes a concurrent revocation wait, so that it also deletes the new session.
 pub async fn lock_cleaner_by_link(
     executor: impl PgExecutor<'_>,
