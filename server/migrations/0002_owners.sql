@@ -18,3 +18,25 @@ CREATE TABLE owners (
 
 CREATE TRIGGER publish_change AFTER UPDATE ON owners
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('id');
+
+-- An owner's current reset code. A new request replaces it.
+CREATE TABLE password_resets (
+    owner_id uuid PRIMARY KEY REFERENCES owners ON DELETE CASCADE,
+    code_hash text NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL
+);
+
+-- Emails without an account are counted too, so that a 429 does not reveal which have one.
+CREATE TABLE attempt_counters (
+    email_hash bytea NOT NULL,
+    action text NOT NULL CHECK (action IN ('failed_sign_ins', 'reset_requests')),
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (email_hash, action)
+);
+
+-- Deleted accounts whose files are still in the photo store. A row is deleted after the files.
+CREATE TABLE pending_file_deletions (
+    deleted_owner_id uuid PRIMARY KEY
+);

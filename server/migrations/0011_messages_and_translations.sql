@@ -17,7 +17,8 @@ CREATE TABLE messages (
     FOREIGN KEY (owner_id, cleaner_id) REFERENCES cleaners (owner_id, id) ON DELETE CASCADE
 );
 
-CREATE INDEX ON messages (cleaner_id, sequence_number);
+CREATE INDEX ON messages (owner_id, cleaner_id, sequence_number);
+CREATE INDEX ON messages (owner_id, cleaner_id) WHERE read_at IS NULL;
 
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON messages
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');

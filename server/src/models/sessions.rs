@@ -77,8 +77,10 @@ pub async fn delete_owner_sessions(
     kept_session_id: Option<Uuid>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM sessions WHERE owner_id = $1 AND cleaner_id IS NULL AND id IS DISTINCT FROM $2",
-        owner_id, kept_session_id,
+        "DELETE FROM sessions
+         WHERE owner_id = $1 AND cleaner_id IS NULL AND id IS DISTINCT FROM $2",
+        owner_id,
+        kept_session_id,
     )
     .execute(executor)
     .await?;

@@ -1,73 +1,14 @@
-use sqlx::PgConnection;
-use uuid::Uuid;
+//! An owner's account, from sign-up to deletion.
 
-use super::sessions::create_session;
-use crate::{
-    api_types::accounts::{CreateOwnerRequest, CreateOwnerSessionRequest, OwnerSession},
-    error::{AppError, AppResult, ErrorCode, OrNotFound},
-    models::owners::{self, NewOwner},
-    state::AppState,
-};
+mod attempt_limits;
+mod authentication;
+mod deletion;
+mod password_resets;
+mod passwords;
+mod settings;
 
-pub async fn sign_up_owner(
-    state: &AppState,
-    request: CreateOwnerRequest,
-) -> AppResult<OwnerSession> {
-    let password_hash = state
-        .password_hasher
-        .hash_password(request.password)
-        .await?;
-    let new_owner = NewOwner {
-        email: &request.email,
-        password_hash: &password_hash,
-        display_name: &request.display_name,
-        language: request.language,
-        currency: &request.currency,
-        created_at: state.now().into(),
-    };
-    let mut transaction = state.pool.begin().await?;
-    let owner_id = owners::insert_owner(&mut *transaction, new_owner)
-        .await?
-        .ok_or_else(|| {
-            AppError::for_field(
-                ErrorCode::EmailTaken,
-                "email",
-                "email already has an account",
-            )
-        })?;
-    let session = create_owner_session(state, &mut transaction, owner_id).await?;
-    transaction.commit().await?;
-    Ok(session)
-}
-
-pub async fn sign_in_owner(
-    state: &AppState,
-    request: CreateOwnerSessionRequest,
-) -> AppResult<OwnerSession> {
-    let credentials = owners::find_credentials(&state.pool, &request.email).await?;
-    let password_hash = credentials.as_ref().map(|row| row.password_hash.as_str());
-    let is_verified = state
-        .password_hasher
-        .verify_password(request.password, password_hash)
-        .await?;
-    let credentials = credentials.filter(|_| is_verified).ok_or_else(|| {
-        AppError::new(
-            ErrorCode::InvalidCredentials,
-            "email or password is incorrect",
-        )
-    })?;
-    let mut connection = state.pool.acquire().await?;
-    create_owner_session(state, &mut connection, credentials.owner_id).await
-}
-
-async fn create_owner_session(
-    state: &AppState,
-    connection: &mut PgConnection,
-    owner_id: Uuid,
-) -> AppResult<OwnerSession> {
-    let token = create_session(&mut *connection, owner_id, None, state.now()).await?;
-    let owner = owners::find_owner(connection, owner_id)
-        .await?
-        .or_not_found("owner")?;
-    Ok(OwnerSession { token, owner })
-}
+pub use authentication::{sign_in_owner, sign_up_owner};
+pub use deletion::{attempt_file_deletion, delete_account};
+pub use password_resets::{confirm_password_reset, request_password_reset};
+pub use passwords::change_password;
+pub use settings::update_settings;
