@@ -37,8 +37,8 @@ CREATE INDEX ON cleanings (house_id, checkout_date);
 CREATE INDEX ON cleanings (cleaner_id, checkout_at);
 CREATE INDEX ON cleanings (owner_id, checkout_at);
 CREATE INDEX ON cleanings (checkout_at) WHERE status IN ('scheduled', 'in_progress');
--- These cleanings appear on the Houses screen whatever their date.
-CREATE INDEX ON cleanings (house_id)
+-- These cleanings are listed whatever their date.
+CREATE INDEX ON cleanings (owner_id, house_id)
 WHERE status = 'in_progress' OR (status = 'scheduled' AND confirmation_status = 'declined');
 
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON cleanings

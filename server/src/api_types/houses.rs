@@ -1,4 +1,5 @@
 mod checklist;
+pub mod overview;
 mod time_of_day;
 
 use jiff::tz::TimeZone;

@@ -61,6 +61,24 @@ pub async fn find_cleaner(
     owner_id: Uuid,
     cleaner_id: Uuid,
 ) -> sqlx::Result<Option<Cleaner>> {
+    Ok(select_cleaners(executor, owner_id, Some(cleaner_id))
+        .await?
+        .pop())
+}
+
+/// The owner's unarchived cleaners, by name.
+pub async fn list_cleaners(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+) -> sqlx::Result<Vec<Cleaner>> {
+    select_cleaners(executor, owner_id, None).await
+}
+
+async fn select_cleaners(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Option<Uuid>,
+) -> sqlx::Result<Vec<Cleaner>> {
     sqlx::query_as!(
         Cleaner,
         r#"SELECT cleaners.id, owner_id, owners.display_name AS owner_name,
@@ -68,12 +86,46 @@ pub async fn find_cleaner(
                   cleaners.language, link_token_hash IS NOT NULL AS "has_active_link!",
                   link_revoked, archived, last_seen_at
            FROM cleaners JOIN owners ON owners.id = owner_id
-           WHERE owner_id = $1 AND cleaners.id = $2"#,
+           WHERE owner_id = $1 AND (cleaners.id = $2 OR ($2 IS NULL AND NOT archived))
+           ORDER BY lower(cleaners.display_name), cleaners.id"#,
         owner_id,
         cleaner_id,
     )
-    .fetch_optional(executor)
+    .fetch_all(executor)
     .await
+}
+
+/// A `None` keeps the stored value.
+pub async fn update_cleaner(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Uuid,
+    display_name: Option<&str>,
+    language: Option<Language>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleaners
+         SET display_name = coalesce($3, display_name), language = coalesce($4, language)
+         WHERE owner_id = $1 AND id = $2 AND NOT archived
+             AND (display_name <> $3 OR language <> $4)",
+        owner_id,
+        cleaner_id,
+        display_name,
+        language,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn archive_cleaner(executor: impl PgExecutor<'_>, cleaner_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleaners SET archived = true WHERE id = $1",
+        cleaner_id
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
 }
 
 /// Returns false when the owner has no such unarchived cleaner. The row lock makes a concurrent

@@ -1,5 +1,6 @@
 //! A list selects ids in `selections`, and `list_cleanings` loads their summaries.
 
+pub mod progress;
 pub mod selections;
 pub mod writes;
 

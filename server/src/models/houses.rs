@@ -1,3 +1,5 @@
+pub mod overview;
+
 use jiff_sqlx::{Time, Timestamp};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
@@ -109,6 +111,25 @@ pub async fn lock_all_houses(transaction: &mut PgConnection, owner_id: Uuid) -> 
     sqlx::query!(
         "SELECT id FROM houses WHERE owner_id = $1 AND NOT archived ORDER BY id FOR NO KEY UPDATE",
         owner_id,
+    )
+    .fetch_all(transaction)
+    .await?;
+    Ok(())
+}
+
+/// Takes the house lock of each of the owner's cleanings among `cleaning_ids`.
+pub async fn lock_houses_of_cleanings(
+    transaction: &mut PgConnection,
+    owner_id: Uuid,
+    cleaning_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM houses
+         WHERE owner_id = $1 AND id IN (SELECT house_id FROM cleanings WHERE id = ANY($2))
+         ORDER BY id
+         FOR NO KEY UPDATE",
+        owner_id,
+        cleaning_ids,
     )
     .fetch_all(transaction)
     .await?;

@@ -1,1 +1,86 @@
+use jiff_sqlx::Timestamp;
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
 
+use super::cleanings::{CleaningSummary, selections::PageBounds};
+use crate::domain::enums::ConfirmationStatus;
+
+/// A page of the cleaner's cleanings that are in progress, finished today, or scheduled from
+/// 7 days ago onward.
+pub async fn list_schedule_cleaning_ids(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaner_id: Uuid,
+    now: Timestamp,
+    bounds: PageBounds,
+) -> sqlx::Result<Vec<Uuid>> {
+    // An index cannot serve a house-local date, so each has a wider bound on its instant too.
+    sqlx::query_scalar!(
+        "SELECT cleanings.id
+         FROM cleanings JOIN houses ON houses.id = house_id,
+             LATERAL (SELECT ($3::timestamptz AT TIME ZONE timezone)::date AS today) AS local
+         WHERE houses.owner_id = $1 AND cleanings.owner_id = $1 AND cleaner_id = $2
+             AND (
+                 status = 'in_progress'
+                 OR (status = 'scheduled'
+                     AND checkout_date >= today - 7 AND checkout_at > $3 - interval '9 days')
+                 OR ((finish_received_at AT TIME ZONE timezone)::date = today
+                     AND finish_received_at > $3 - interval '2 days')
+             )
+             AND ($4::timestamptz IS NULL OR (checkout_at, cleanings.id) > ($4, $5))
+         ORDER BY checkout_at, cleanings.id
+         LIMIT $6",
+        owner_id,
+        cleaner_id,
+        now,
+        bounds.cursor.map(|cursor| cursor.checkout_at),
+        bounds.cursor.map(|cursor| cursor.id),
+        bounds.limit + 1,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Skips a cleaning that has changed date or cleaner since it was read, or is being changed: the
+/// change makes her phone fetch the schedule again.
+pub async fn mark_delivered(
+    executor: impl PgExecutor<'_>,
+    cleaner_id: Uuid,
+    cleanings: &[&CleaningSummary],
+) -> sqlx::Result<()> {
+    let (ids, checkout_dates): (Vec<_>, Vec<_>) = cleanings
+        .iter()
+        .map(|cleaning| (cleaning.id, cleaning.checkout_date))
+        .unzip();
+    sqlx::query!(
+        "UPDATE cleanings SET confirmation_status = 'delivered'
+         WHERE id IN (
+             SELECT id FROM cleanings
+             WHERE (id, checkout_date) IN (SELECT * FROM unnest($2::uuid[], $3::date[]))
+                 AND cleaner_id = $1 AND confirmation_status = 'undelivered'
+             FOR NO KEY UPDATE SKIP LOCKED
+         )",
+        cleaner_id,
+        &ids,
+        &checkout_dates,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn update_confirmations(
+    transaction: &mut PgConnection,
+    cleaning_ids: &[Uuid],
+    status: ConfirmationStatus,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleanings SET confirmation_status = $2
+         WHERE id = ANY($1) AND confirmation_status <> $2",
+        cleaning_ids,
+        status,
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
+}

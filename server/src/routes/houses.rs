@@ -4,18 +4,23 @@ use uuid::Uuid;
 
 use super::ApiRouter;
 use crate::{
-    api_types::houses::{CreateHouseRequest, House, HouseRequest, SetDefaultCleanerRequest},
+    api_types::{
+        houses::{
+            CreateHouseRequest, House, HouseRequest, SetDefaultCleanerRequest, overview::HouseCard,
+        },
+        pagination::Page,
+    },
     domain::house_defaults::{HouseDefaults, build_house_defaults},
     error::AppResult,
     extractors::{AuthenticatedOwner, Path, ValidatedJson},
-    services::houses::{self, default_cleaner, editing},
+    services::houses::{self, default_cleaner, editing, overview},
     state::AppState,
 };
 
 pub fn build_router() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(get_house_defaults))
-        .routes(routes!(create_house))
+        .routes(routes!(list_houses, create_house))
         .routes(routes!(get_house, update_house, delete_house))
         .routes(routes!(set_default_cleaner))
 }
@@ -24,6 +29,16 @@ pub fn build_router() -> ApiRouter {
 #[utoipa::path(get, path = "/house-defaults", responses((status = OK, body = HouseDefaults)))]
 async fn get_house_defaults(owner: AuthenticatedOwner) -> Json<HouseDefaults> {
     Json(build_house_defaults(owner.language))
+}
+
+/// Lists every house with its state, week and risks, sorted by next cleaning.
+#[utoipa::path(get, path = "/houses", responses((status = OK, body = Page<HouseCard>)))]
+async fn list_houses(
+    State(state): State<AppState>,
+    owner: AuthenticatedOwner,
+) -> AppResult<Json<Page<HouseCard>>> {
+    let cards = overview::list_house_cards(&state, owner.id).await?;
+    Ok(Json(Page::from_items(cards)))
 }
 
 /// Adds a house with its checklist.

@@ -1,5 +1,6 @@
 pub mod default_cleaner;
 pub mod editing;
+pub mod overview;
 
 use sqlx::PgConnection;
 use uuid::Uuid;
