@@ -9,6 +9,10 @@ use utoipa::ToSchema;
 pub struct TranslationMap(BTreeMap<String, String>);
 
 impl TranslationMap {
+    pub fn get_translation(&self, source_text: &str) -> Option<&str> {
+        self.0.get(source_text).map(String::as_str)
+    }
+
     /// Ignores a `translated_text` that equals `source_text`, such as a brand name.
     pub fn add_translation(&mut self, source_text: &str, translated_text: String) {
         if translated_text != source_text {

@@ -86,18 +86,27 @@ pub async fn find_owner(
         Owner,
         r#"SELECT id, email, display_name, language, currency,
                   notify_prefs AS "notify_prefs: _", created_at,
-                  EXISTS (SELECT FROM payments WHERE owner_id = $1)
-                      OR EXISTS (SELECT FROM extra_fees WHERE owner_id = $1)
-                      OR EXISTS (SELECT FROM purchases WHERE owner_id = $1)
-                      OR EXISTS (
-                          SELECT FROM houses JOIN cleanings ON cleanings.house_id = houses.id
-                          WHERE houses.owner_id = $1 AND cleanings.status = 'finished'
-                      ) AS "currency_locked!"
+                  EXISTS (
+                      SELECT FROM ledger_entries WHERE owner_id = $1
+                        -- Cleanings are indexed by cleaner, not by owner.
+                        AND cleaner_id = ANY (ARRAY(SELECT id FROM cleaners WHERE owner_id = $1))
+                  ) AS "currency_locked!"
            FROM owners WHERE id = $1"#,
         owner_id,
     )
     .fetch_optional(executor)
     .await
+}
+
+/// Waits for any transaction that holds `ledger::lock_currency`.
+pub async fn lock_owner(transaction: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM owners WHERE id = $1 FOR NO KEY UPDATE",
+        owner_id
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
 }
 
 pub async fn update_owner(

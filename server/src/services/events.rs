@@ -10,6 +10,8 @@ use crate::{
 };
 
 const SESSIONS_TABLE: &str = "sessions";
+/// Tables that publish changes for the server's own use. No screen shows them.
+const INTERNAL_TABLES: [&str; 2] = [SESSIONS_TABLE, "notification_deliveries"];
 
 /// The changes that concern `session`, until it is deleted or the server shuts down.
 pub fn stream_changes(state: AppState, session: Session) -> impl Stream<Item = ResourceChange> {
@@ -45,7 +47,9 @@ async fn is_session_still_active(state: AppState, session: Session, event: Chang
 
 fn describe_change(event: ChangeEvent) -> Option<ResourceChange> {
     let resource = match event {
-        ChangeEvent::Row(change) if change.table == SESSIONS_TABLE => return None,
+        ChangeEvent::Row(change) if INTERNAL_TABLES.contains(&change.table.as_str()) => {
+            return None;
+        }
         ChangeEvent::Row(change) => change.table,
         ChangeEvent::Gap => "all".to_owned(),
     };

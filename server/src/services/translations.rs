@@ -3,7 +3,9 @@ use std::collections::BTreeMap;
 use uuid::Uuid;
 
 use crate::{
-    domain::{language::Language, translations::TranslationMap},
+    domain::{
+        house_defaults::translate_default_text, language::Language, translations::TranslationMap,
+    },
     error::AppResult,
     models::translations::{insert_pending_translations, list_translations},
     state::AppState,
@@ -22,7 +24,10 @@ pub async fn load_translations(
     let mut translations = TranslationMap::default();
     let mut missing_texts = BTreeMap::new();
     for &(text, author_language) in texts {
-        if author_language != reader_language && !text.is_empty() {
+        // A default may not be in `author_language`, since its author can change that setting.
+        if let Some(translated_text) = translate_default_text(text, reader_language) {
+            translations.add_translation(text, translated_text);
+        } else if author_language != reader_language && !text.is_empty() {
             missing_texts.insert(text, author_language);
         }
     }
