@@ -12,8 +12,11 @@ CREATE TABLE reminders (
 
 CREATE INDEX ON reminders (house_id);
 
-CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON reminders
+CREATE TRIGGER publish_insert AFTER INSERT ON reminders
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id');
+
+CREATE TRIGGER publish_update AFTER UPDATE ON reminders
+FOR EACH ROW WHEN (OLD.* IS DISTINCT FROM NEW.*) EXECUTE FUNCTION publish_row_change('owner_id');
 
 -- To-dos are archived, never deleted: queued work may still name them.
 CREATE TABLE todos (
@@ -23,11 +26,10 @@ CREATE TABLE todos (
     house_id uuid NOT NULL,
     text text NOT NULL,
     recurrence jsonb NOT NULL,
-    -- The house-local date from which a repeating to-do counts cleanings or weekdays.
+    -- The house-local date on which the recurrence was set or resumed.
     start_date date NOT NULL,
     active boolean NOT NULL DEFAULT true,
     archived boolean NOT NULL DEFAULT false,
-    created_at timestamptz NOT NULL,
     FOREIGN KEY (owner_id, house_id) REFERENCES houses (owner_id, id) ON DELETE CASCADE
 );
 

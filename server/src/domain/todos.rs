@@ -22,7 +22,7 @@ pub enum Recurrence {
 pub struct TodoSchedule {
     pub todo_id: Uuid,
     pub recurrence: Recurrence,
-    /// The date from which a repeating to-do counts cleanings or weekdays.
+    /// The date on which the recurrence was set or resumed.
     pub start_date: Date,
     pub last_done_on: Option<Date>,
 }
@@ -51,7 +51,10 @@ impl TodoSchedule {
             (recurrence, last_done_on) if recurrence.is_completed(last_done_on) => None,
             (Recurrence::Once { date }, _) => Some(date),
             (_, None) => Some(self.start_date),
-            (_, Some(done_on)) => Some(done_on.tomorrow().ok()?.max(self.start_date)),
+            (Recurrence::EveryN { .. }, Some(done_on)) => done_on.tomorrow().ok(),
+            (Recurrence::Weekly { .. }, Some(done_on)) => {
+                Some(done_on.tomorrow().ok()?.max(self.start_date))
+            }
         }
     }
 }

@@ -1,5 +1,12 @@
 //! What a cleaner records inside a cleaning.
 
+pub mod checklist;
+pub mod detail;
+pub mod house_access;
+pub mod late_work;
+pub mod notes;
+pub mod ticks;
+
 use jiff_sqlx::{Date, Timestamp};
 use sqlx::PgExecutor;
 use uuid::Uuid;
@@ -50,4 +57,45 @@ pub async fn find_assigned_cleaning(
     )
     .fetch_optional(executor)
     .await
+}
+
+/// Moves a scheduled cleaning to `in_progress`. In any status, keeps the earliest `started_at`.
+pub async fn mark_started(
+    executor: impl PgExecutor<'_>,
+    cleaning: &AssignedCleaning,
+    started_at: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleanings
+         SET status = CASE status WHEN 'scheduled' THEN 'in_progress' ELSE status END,
+             started_at = least(started_at, $2)
+         WHERE id = $1 AND (status = 'scheduled' OR started_at > $2)",
+        cleaning.id,
+        started_at,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn mark_finished(
+    executor: impl PgExecutor<'_>,
+    cleaning: &AssignedCleaning,
+    fee_cents: i64,
+    finished_at: Timestamp,
+    received_at: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cleanings
+         SET status = 'finished', fee_cents = $2, started_at = least(started_at, $3),
+             finished_at = $3, finish_received_at = $4
+         WHERE id = $1",
+        cleaning.id,
+        fee_cents,
+        finished_at,
+        received_at,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
 }

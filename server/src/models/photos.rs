@@ -1,3 +1,6 @@
+pub mod content;
+pub mod removals;
+
 use jiff_sqlx::Timestamp;
 use serde::Serialize;
 use sqlx::{PgExecutor, types::Json};

@@ -1,5 +1,13 @@
 //! The server's side of the offline queue: every operation may arrive late, twice or out of order.
 
+mod checklist;
+pub mod detail;
+pub mod finish;
+pub mod house_access;
+pub mod notes;
+pub mod progress;
+pub mod ticks;
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 

@@ -5,6 +5,7 @@ use sqlx::{PgExecutor, types::Json};
 use uuid::Uuid;
 
 use crate::domain::{
+    cleaning_work::checklist::CleaningTask,
     limits::MAX_TODO_INTERVAL,
     todos::{CandidateCleaning, Recurrence, TodoSchedule},
 };
@@ -97,4 +98,22 @@ pub async fn replace_planned_instances(
     .execute(executor)
     .await?;
     Ok(())
+}
+
+pub async fn list_cleaning_todos(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    cleaning_id: Uuid,
+) -> sqlx::Result<Vec<CleaningTask>> {
+    sqlx::query_as!(
+        CleaningTask,
+        r#"SELECT id, coalesce(frozen_text, text) AS "text!", done
+           FROM todo_instances JOIN todos ON todos.id = todo_id
+           WHERE todos.owner_id = $1 AND cleaning_id = $2
+           ORDER BY sequence_number"#,
+        owner_id,
+        cleaning_id,
+    )
+    .fetch_all(executor)
+    .await
 }

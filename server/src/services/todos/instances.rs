@@ -1,5 +1,6 @@
-use jiff::{Timestamp, civil::Date};
+use jiff::Timestamp;
 use sqlx::PgConnection;
+use uuid::Uuid;
 
 use crate::{
     domain::todos::plan_todo_instances,
@@ -21,7 +22,7 @@ pub async fn recompute_todo_instances(
     if schedules.is_empty() {
         return Ok(());
     }
-    let today = compute_local_date(house, now)?;
+    let today = now.in_tz(&house.timezone)?.date();
     let cleanings =
         instances::list_candidate_cleanings(&mut *transaction, house.id, today.into()).await?;
     let mut todo_ids = Vec::new();
@@ -40,6 +41,11 @@ pub async fn recompute_todo_instances(
     Ok(())
 }
 
-pub(super) fn compute_local_date(house: &LockedHouse, now: Timestamp) -> AppResult<Date> {
-    Ok(house.load_time_zone()?.to_datetime(now).date())
+/// Detaches a paused or archived to-do from the cleanings that have not started.
+pub async fn detach_todo(
+    transaction: &mut PgConnection,
+    house: &LockedHouse,
+    todo_id: Uuid,
+) -> AppResult<()> {
+    Ok(instances::replace_planned_instances(transaction, house.owner_id, &[todo_id], &[]).await?)
 }

@@ -1,1 +1,4 @@
+mod finish;
+mod helpers;
 
+pub use helpers::{finish_cleaning, upload_photo};
