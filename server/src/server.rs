@@ -2,13 +2,14 @@ use std::net::SocketAddr;
 
 use anyhow::Context;
 use axum::serve::ListenerExt;
+use futures_util::TryFutureExt;
 use tokio::{
     net::TcpListener,
     signal::unix::{SignalKind, signal},
 };
 use tokio_util::sync::CancellationToken;
 
-use crate::{config::Config, integrations::Integrations, routes::build_router, state::AppState};
+use crate::{config::Config, integrations::Integrations, jobs::scheduler::run_scheduler, routes::build_router, state::AppState};
 
 /// Runs the API and the jobs until SIGINT or SIGTERM.
 pub async fn run_server(config: Config, integrations: Integrations) -> anyhow::Result<()> {
@@ -19,7 +20,10 @@ pub async fn run_server(config: Config, integrations: Integrations) -> anyhow::R
         .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
     cancel_on_signal(state.shutdown.clone())?;
     tracing::info!(%bind_address, "server started");
-    serve_requests(listener, state).await?;
+    tokio::try_join!(
+        serve_requests(listener, state.clone()).err_into(),
+        run_scheduler(state),
+    )?;
     tracing::info!("server stopped");
     Ok(())
 }

@@ -1,4 +1,4 @@
-use jiff::Timestamp;
+use jiff::{Timestamp, tz::TimeZone};
 use serde::{Deserialize, Serialize};
 use serde_with::skip_serializing_none;
 use utoipa::ToSchema;
@@ -41,6 +41,8 @@ pub struct NotificationPayload {
     pub house_name: Option<String>,
     pub timezone: Option<String>,
     pub cleaning_id: Option<Uuid>,
+    /// Only in a push that summarizes several cleanings, which has no `cleaningId`.
+    pub cleaning_count: Option<i64>,
     pub checkout_at: Option<Timestamp>,
     pub previous_checkout_at: Option<Timestamp>,
     pub next_checkin_at: Option<Timestamp>,
@@ -59,6 +61,16 @@ pub struct NotificationPayload {
     pub currency: Option<String>,
     /// A message in the recipient's language, a report's title or a purchase's description.
     pub text: Option<String>,
+}
+
+impl NotificationPayload {
+    /// The house's time zone, or UTC when the notification is not about a house.
+    pub fn load_time_zone(&self) -> TimeZone {
+        self.timezone
+            .as_deref()
+            .and_then(|name| TimeZone::get(name).ok())
+            .unwrap_or(TimeZone::UTC)
+    }
 }
 
 #[derive(Debug)]

@@ -5,6 +5,7 @@ use async_trait::async_trait;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
     message::{Mailbox, MultiPart},
+    transport::smtp::PoolConfig,
 };
 use uuid::Uuid;
 
@@ -39,6 +40,8 @@ impl SmtpMailer {
     pub fn new(smtp_url: &str, mail_from: &str, timeout: Duration) -> anyhow::Result<Self> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
             .context("invalid SMTP_URL")?
+            // A connection whose send timed out still owes a reply, so none is reused.
+            .pool_config(PoolConfig::new().max_size(0))
             .build();
         Ok(Self {
             transport,

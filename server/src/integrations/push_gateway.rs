@@ -26,7 +26,7 @@ pub struct PushMessage {
     pub payload: NotificationPayload,
     pub title: String,
     pub body: String,
-    /// One or more, with distinct tokens.
+    /// From 1 to `MAX_DEVICES_PER_PUSH`, with distinct tokens.
     pub devices: Vec<PushDevice>,
 }
 

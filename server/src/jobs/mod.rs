@@ -5,5 +5,6 @@ pub mod cleanup;
 pub mod delivery;
 pub mod evening_reminders;
 pub mod risk_alerts;
+pub mod scheduler;
 pub mod thumbnails;
 pub mod translations;

@@ -130,7 +130,7 @@ impl PushGateway for GorushGateway {
 }
 
 impl RelayFailure {
-    /// Prefers `notif_id`, because the relay masks `token` unless `log.hide_token` is off.
+    /// Prefers `notif_id`, because the relay masks `token` by default.
     fn find_device<'a>(&self, devices: &'a [PushDevice]) -> Option<&'a PushDevice> {
         match &self.notif_id {
             Some(device_index) => devices.get(device_index.parse::<usize>().ok()?),
