@@ -9,7 +9,10 @@ use tokio::{
 };
 use tokio_util::sync::CancellationToken;
 
-use crate::{config::Config, integrations::Integrations, jobs::scheduler::run_scheduler, routes::build_router, state::AppState};
+use crate::{
+    config::Config, integrations::Integrations, jobs::scheduler::run_scheduler,
+    routes::build_router, state::AppState,
+};
 
 /// Runs the API and the jobs until SIGINT or SIGTERM.
 pub async fn run_server(config: Config, integrations: Integrations) -> anyhow::Result<()> {

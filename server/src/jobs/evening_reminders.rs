@@ -37,7 +37,8 @@ async fn create_reminder_if_due(
         return Ok(());
     }
     let mut transaction = state.pool.begin().await?;
-    if let Some(house) = lock_house(&mut transaction, candidate.owner_id, candidate.house_id).await?
+    if let Some(house) =
+        lock_house(&mut transaction, candidate.owner_id, candidate.house_id).await?
         && let Some(reminder) = claim_reminder(&mut *transaction, candidate).await?
     {
         let payload = NotificationPayload {

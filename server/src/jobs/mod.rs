@@ -6,5 +6,4 @@ pub mod delivery;
 pub mod evening_reminders;
 pub mod risk_alerts;
 pub mod scheduler;
-pub mod thumbnails;
 pub mod translations;

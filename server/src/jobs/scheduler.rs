@@ -7,7 +7,10 @@ use futures_util::future::join_all;
 use tokio::sync::watch;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use super::{delivery::send_due_deliveries, evening_reminders::create_evening_reminders};
+use super::{
+    delivery::send_due_deliveries, evening_reminders::create_evening_reminders,
+    translations::translate_pending_texts,
+};
 use crate::{domain::enums::DeliveryChannel, state::AppState};
 use worker::Worker;
 
@@ -29,6 +32,11 @@ const WORKERS: &[Worker] = &[
         job_name: "evening_reminders",
         watched_table: None,
         run_job: |state| Box::pin(create_evening_reminders(state)),
+    },
+    Worker {
+        job_name: "translations",
+        watched_table: Some("translations"),
+        run_job: |state| Box::pin(translate_pending_texts(state)),
     },
 ];
 

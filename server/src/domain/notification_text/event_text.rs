@@ -1,9 +1,6 @@
 use jiff::Timestamp;
 
-use super::{
-    NotificationText,
-    payload_renderer::PayloadRenderer,
-};
+use super::{NotificationText, payload_renderer::PayloadRenderer};
 use crate::domain::{
     enums::{NotificationEvent as Event, PurchaseStatus, ReportType},
     language::Language,
@@ -77,12 +74,17 @@ fn select_attention_key(reason: Reason, report_type: Option<ReportType>) -> &'st
 }
 
 fn is_cleaner_possibly_offline(reason: Option<Reason>) -> bool {
-    matches!(reason, Some(Reason::Undelivered | Reason::StartOverdue | Reason::FinishOverdue))
+    matches!(
+        reason,
+        Some(Reason::Undelivered | Reason::StartOverdue | Reason::FinishOverdue)
+    )
 }
 
 /// Whether the cleaning remains to be done, so that the next check-in is its deadline.
 fn is_cleaning_pending(event: Event, reason: Option<Reason>) -> bool {
-    matches!(event, Event::Booked | Event::Moved | Event::Reminder | Event::SameDay)
-        || matches!(reason, Some(Reason::Declined | Reason::Unassigned))
+    matches!(
+        event,
+        Event::Booked | Event::Moved | Event::Reminder | Event::SameDay
+    ) || matches!(reason, Some(Reason::Declined | Reason::Unassigned))
         || is_cleaner_possibly_offline(reason)
 }

@@ -73,7 +73,13 @@ pub fn format_amount(amount_cents: i64, currency: &str, language: Language) -> S
         _ => "formats.amount",
     };
     let number = format!("{units}{decimal_separator}{:02}", amount_cents % 100);
-    t!(key, locale = language.as_tag(), currency = currency, number = number).into_owned()
+    t!(
+        key,
+        locale = language.as_tag(),
+        currency = currency,
+        number = number
+    )
+    .into_owned()
 }
 
 /// Replaces what follows the first `max_length` characters with an ellipsis.

@@ -13,18 +13,27 @@ pub struct PayloadRenderer<'a> {
 }
 
 impl<'a> PayloadRenderer<'a> {
-    pub fn new(payload: &'a NotificationPayload, created_at: Timestamp, language: Language) -> Self {
+    pub fn new(
+        payload: &'a NotificationPayload,
+        created_at: Timestamp,
+        language: Language,
+    ) -> Self {
         let time_zone = payload.load_time_zone();
         Self {
             payload,
             created_at,
             language,
-            formatter: TimeFormatter { language, time_zone },
+            formatter: TimeFormatter {
+                language,
+                time_zone,
+            },
         }
     }
 
     pub fn render_template(&self, key: &str) -> String {
-        let Self { payload, formatter, .. } = self;
+        let Self {
+            payload, formatter, ..
+        } = self;
         let checkout_at = payload.checkout_at;
         let date = checkout_at.map(|instant| formatter.format_date(instant, self.created_at));
         let time = checkout_at.map(|instant| formatter.format_time(instant));

@@ -24,7 +24,10 @@ pub fn render_summary(
         let key = format!("notifications.summary.{text_key}_{plural_form}");
         Some(t!(&key, locale = locale, count = count).into_owned())
     };
-    let counts: Vec<_> = SCHEDULE_EVENTS.into_iter().filter_map(describe_count).collect();
+    let counts: Vec<_> = SCHEDULE_EVENTS
+        .into_iter()
+        .filter_map(describe_count)
+        .collect();
     let counts = counts.join(", ");
     NotificationText {
         title: t!("notifications.summary.title", locale = locale).into_owned(),
