@@ -18,7 +18,6 @@ pub struct ManualCleaning {
 pub struct CleaningTimes {
     pub checkout_at: Timestamp,
     pub next_checkin_at: Option<Timestamp>,
-    pub same_day: bool,
 }
 
 /// Returns false when the id exists.
@@ -107,14 +106,13 @@ pub async fn override_times(
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "UPDATE cleanings
-         SET checkout_at = $2, next_checkin_at = $3, same_day = $4,
+         SET checkout_at = $2, next_checkin_at = $3,
              checkout_overridden = checkout_overridden OR checkout_at <> $2,
              checkin_overridden = checkin_overridden OR next_checkin_at IS DISTINCT FROM $3
          WHERE id = $1 AND (checkout_at, next_checkin_at) IS DISTINCT FROM ($2, $3)",
         cleaning_id,
         times.checkout_at,
         times.next_checkin_at,
-        times.same_day,
     )
     .execute(transaction)
     .await?;

@@ -2,7 +2,10 @@ use jiff_sqlx::{Date, Time, Timestamp};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use crate::domain::house_overview::{ReservedPeriod, WEEK_DAY_COUNT};
+use crate::domain::{
+    calendar::MAX_AMBIGUOUS_NIGHTS,
+    house_overview::{ReservedPeriod, WEEK_DAY_COUNT},
+};
 
 pub struct HouseOverviewRow {
     pub id: Uuid,
@@ -79,12 +82,11 @@ pub async fn list_house_overviews(
 }
 
 /// The reservations from last night to the end of the week, each with its house's id. An
-/// ambiguous range of more than `max_ambiguous_nights` is closed dates, not guests.
+/// ambiguous range of more than `MAX_AMBIGUOUS_NIGHTS` is closed dates, not guests.
 pub async fn list_week_reservations(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     now: Timestamp,
-    max_ambiguous_nights: i32,
 ) -> sqlx::Result<Vec<(Uuid, ReservedPeriod)>> {
     sqlx::query!(
         r#"SELECT house_id, checkin_date, checkout_date,
@@ -102,7 +104,7 @@ pub async fn list_week_reservations(
         owner_id,
         now,
         WEEK_DAY_COUNT as i32,
-        max_ambiguous_nights,
+        MAX_AMBIGUOUS_NIGHTS,
     )
     .map(|row| {
         let period = ReservedPeriod {

@@ -16,6 +16,7 @@ use crate::{
         cleanings::{CleaningSummary, writes},
         notifications::insert_notifications,
     },
+    services::calendar_sync::replan_cleanings,
     state::AppState,
 };
 
@@ -26,7 +27,7 @@ pub async fn cancel_cleaning(
 ) -> AppResult<CleaningSummary> {
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
-    let (_house, cleaning) = lock_cleaning(&mut transaction, owner_id, cleaning_id).await?;
+    let (house, cleaning) = lock_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     if cleaning.status == CleaningStatus::Cancelled {
         return Ok(cleaning);
     }
@@ -34,6 +35,7 @@ pub async fn cancel_cleaning(
 
     let mut batch = NotificationBatch::new(owner_id, now);
     cancel_cleanings(&mut transaction, &[cleaning], &mut batch).await?;
+    replan_cleanings(&mut transaction, &house, now, &mut batch).await?;
     insert_notifications(&mut transaction, &batch).await?;
     let cleaning = load_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     transaction.commit().await?;
@@ -79,6 +81,7 @@ pub async fn restore_cleaning(
     require_single_cleaning_on_date(&mut transaction, house.id, cleaning.checkout_date).await?;
 
     let mut batch = NotificationBatch::new(owner_id, now);
+    replan_cleanings(&mut transaction, &house, now, &mut batch).await?;
     let cleaning = load_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     if cleaning.status == CleaningStatus::Cancelled {
         return Err(refuse_restore("its reservation is no longer in a calendar"));

@@ -15,7 +15,7 @@ use crate::{
         house_lock::LockedHouse,
         notifications::insert_notifications,
     },
-    services::houses::lock_active_house,
+    services::{calendar_sync::replan_cleanings, houses::lock_active_house},
     state::AppState,
 };
 
@@ -39,6 +39,7 @@ pub async fn create_cleaning(
     require_single_cleaning_on_date(&mut transaction, house_id, request.date.into()).await?;
 
     let mut batch = NotificationBatch::new(owner_id, now);
+    replan_cleanings(&mut transaction, &house, now, &mut batch).await?;
     let cleaning = load_cleaning(&mut transaction, owner_id, request.id).await?;
     notify_assigned_cleaner(&mut batch, &cleaning, NotificationEvent::Booked);
     insert_notifications(&mut transaction, &batch).await?;

@@ -18,6 +18,7 @@ use crate::{
         house_lock::LockedHouse,
         notifications::insert_notifications,
     },
+    services::calendar_sync::replan_cleanings,
     state::AppState,
 };
 
@@ -27,6 +28,7 @@ pub async fn override_cleaning_times(
     cleaning_id: Uuid,
     request: OverrideCleaningTimesRequest,
 ) -> AppResult<CleaningSummary> {
+    let now = state.now();
     let mut transaction = state.pool.begin().await?;
     let (house, previous) = lock_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     require_open_cleaning(&previous)?;
@@ -35,8 +37,9 @@ pub async fn override_cleaning_times(
         return Ok(previous);
     }
 
+    let mut batch = NotificationBatch::new(owner_id, now);
+    replan_cleanings(&mut transaction, &house, now, &mut batch).await?;
     let cleaning = load_cleaning(&mut transaction, owner_id, cleaning_id).await?;
-    let mut batch = NotificationBatch::new(owner_id, state.now());
     notify_move(&mut batch, &previous, &cleaning);
     insert_notifications(&mut transaction, &batch).await?;
     transaction.commit().await?;
@@ -63,6 +66,7 @@ pub async fn recompute_cleaning_times(
             notify_move(&mut batch, previous, cleaning);
         }
     }
+    replan_cleanings(transaction, house, now, &mut batch).await?;
     Ok(insert_notifications(transaction, &batch).await?)
 }
 
@@ -101,7 +105,6 @@ fn resolve_times(
     Ok(CleaningTimes {
         checkout_at,
         next_checkin_at,
-        same_day: next_checkin_at.is_some() && checkin_date == checkout_date,
     })
 }
 

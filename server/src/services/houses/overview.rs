@@ -39,8 +39,7 @@ pub async fn list_house_cards(state: &AppState, owner_id: Uuid) -> AppResult<Vec
             .push(cleaning);
     }
     let mut reservations_by_house: HashMap<_, Vec<_>> = HashMap::new();
-    for (house_id, period) in
-        list_week_reservations(&mut *connection, owner_id, now.into(), 90).await?
+    for (house_id, period) in list_week_reservations(&mut *connection, owner_id, now.into()).await?
     {
         reservations_by_house
             .entry(house_id)
