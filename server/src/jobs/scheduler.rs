@@ -8,7 +8,8 @@ use tokio::sync::watch;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use super::{
-    delivery::send_due_deliveries, evening_reminders::create_evening_reminders,
+    calendar_sync::sync_due_houses, cleanup::delete_expired_data, delivery::send_due_deliveries,
+    evening_reminders::create_evening_reminders, risk_alerts::raise_risk_alerts,
     translations::translate_pending_texts,
 };
 use crate::{domain::enums::DeliveryChannel, state::AppState};
@@ -37,6 +38,21 @@ const WORKERS: &[Worker] = &[
         job_name: "translations",
         watched_table: Some("translations"),
         run_job: |state| Box::pin(translate_pending_texts(state)),
+    },
+    Worker {
+        job_name: "calendar_sync",
+        watched_table: None,
+        run_job: |state| Box::pin(sync_due_houses(state)),
+    },
+    Worker {
+        job_name: "risk_alerts",
+        watched_table: None,
+        run_job: |state| Box::pin(raise_risk_alerts(state)),
+    },
+    Worker {
+        job_name: "cleanup",
+        watched_table: None,
+        run_job: |state| Box::pin(delete_expired_data(state)),
     },
 ];
 

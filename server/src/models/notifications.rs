@@ -5,6 +5,7 @@ use uuid::Uuid;
 use crate::domain::{
     delivery::compute_summarized_flags,
     enums::NotificationEvent,
+    language::Language,
     notifications::{NotificationBatch, NotificationPayload},
     session::Session,
 };
@@ -16,6 +17,8 @@ pub struct NotificationRow {
     pub payload: Json<NotificationPayload>,
     pub created_at: Timestamp,
     pub read_at: Option<Timestamp>,
+    /// The language of `payload.text`, when that quotes a report or a purchase.
+    pub text_language: Option<Language>,
 }
 
 /// Stores each notification, and one delivery for each channel that its recipient uses.
@@ -72,7 +75,11 @@ pub async fn list_notifications(
 ) -> sqlx::Result<Vec<NotificationRow>> {
     sqlx::query_as!(
         NotificationRow,
-        r#"SELECT id, sequence_number, event, payload AS "payload: _", created_at, read_at
+        r#"SELECT id, sequence_number, event, payload AS "payload: _", created_at, read_at,
+                  coalesce(
+                      (SELECT language FROM reports WHERE id = (payload ->> 'reportId')::uuid),
+                      (SELECT language FROM purchases WHERE id = (payload ->> 'purchaseId')::uuid)
+                  ) AS text_language
            FROM notifications
            WHERE owner_id = $1 AND recipient_id = $2 AND sequence_number < $3
            ORDER BY sequence_number DESC

@@ -1,5 +1,6 @@
 use jiff_sqlx::ToSqlx;
 
+use super::translations::load_translations;
 use crate::{
     api_types::{
         notifications::Notification,
@@ -27,8 +28,11 @@ pub async fn list_notifications(
     let cursor = query.parse_cursor()?.unwrap_or(i64::MAX);
     let limit = query.limit.unwrap_or(DEFAULT_PAGE_SIZE);
     let rows = notifications::list_notifications(&state.pool, session, cursor, limit + 1).await?;
-    let Page { items, next_cursor } =
-        Page::from_rows(rows, limit, |row| row.sequence_number.to_string());
+    let Page {
+        mut items,
+        next_cursor,
+    } = Page::from_rows(rows, limit, |row| row.sequence_number.to_string());
+    translate_quoted_texts(state, session, &mut items).await?;
     let items = items
         .into_iter()
         .map(|row| build_notification(row, session.language))
@@ -47,6 +51,25 @@ pub async fn register_device(
         && let Err(error) = gateway.register(session.user_id(), device).await
     {
         tracing::warn!("push gateway did not register the device: {error:#}");
+    }
+    Ok(())
+}
+
+/// Replaces a cleaner's words with their stored translation, where there is one.
+async fn translate_quoted_texts(
+    state: &AppState,
+    session: &Session,
+    rows: &mut [NotificationRow],
+) -> AppResult<()> {
+    let texts: Vec<_> = rows
+        .iter()
+        .filter_map(|row| row.payload.text.as_deref().zip(row.text_language))
+        .collect();
+    let translations = load_translations(state, session.owner_id, session.language, &texts).await?;
+    for text in rows.iter_mut().filter_map(|row| row.payload.text.as_mut()) {
+        if let Some(translation) = translations.get_translation(text) {
+            *text = translation.to_owned();
+        }
     }
     Ok(())
 }

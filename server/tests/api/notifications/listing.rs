@@ -1,12 +1,10 @@
 use jiff::SignedDuration;
 use serde_json::{Value, json};
-use virada_server::{
-    domain::notifications::{AttentionReason, NotificationPayload},
-    jobs::translations::translate_pending_texts,
-};
+use uuid::Uuid;
+use virada_server::jobs::translations::translate_pending_texts;
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::any};
 
-use super::delivery_app::{build_cleaning_payload, spawn_delivery_app, spawn_delivery_app_with};
+use super::delivery_app::{spawn_delivery_app, spawn_delivery_app_with};
 use crate::support::{ApiClient, START_TIME};
 
 /// The value of `field_name` in each of the caller's notifications.
@@ -99,19 +97,26 @@ async fn quoted_report_is_listed_with_its_stored_translation() {
         .mount(&translator)
         .await;
     let app = spawn_delivery_app_with(&[("TRANSLATOR_URL", &translator.uri())]).await;
-    let payload = NotificationPayload {
-        cleaner_id: Some(app.tenant.cleaner.id),
-        text: Some("Torneira pingando".into()),
-        ..build_cleaning_payload()
-    };
-    app.store_batch(|batch| batch.alert_owner(AttentionReason::ReportCreated, payload))
-        .await;
+    let path = format!(
+        "/cleanings/{}/reports",
+        app.tenant.create_cleaning("2031-03-01").await
+    );
+    let request = json!({
+        "id": Uuid::new_v4(), "type": "repair", "severity": "functional", "guestCaused": "no",
+        "description": "Torneira pingando", "photoIds": [Uuid::new_v4()], "occurredAt": START_TIME,
+    });
+    app.tenant
+        .cleaner
+        .api
+        .post(&path, &request)
+        .await
+        .expect_success();
     // The first read queues the text for translation.
     list_field(&app.tenant.owner.api, "body").await;
 
     translate_pending_texts(&app.server.state).await.unwrap();
 
-    let expected_body = "Harbor Cottage. Ana found something to fix: Leaking tap";
+    let expected_body = "Harbor Cottage. Ana Souza found something to fix: Leaking tap";
     assert_eq!(
         list_field(&app.tenant.owner.api, "body").await,
         json!([expected_body])
