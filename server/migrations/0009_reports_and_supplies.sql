@@ -30,6 +30,7 @@ CREATE TABLE reports (
 );
 
 CREATE INDEX ON reports (owner_id, created_at, sequence_number);
+CREATE INDEX ON reports (owner_id) WHERE read_at IS NULL;
 CREATE INDEX ON reports (cleaning_id);
 CREATE INDEX ON reports (house_id) WHERE status <> 'resolved';
 

@@ -70,6 +70,13 @@ FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');
 -- A payment is last, so that it sorts after the other entries of the same instant.
 CREATE TYPE ledger_entry_kind AS ENUM ('cleaning', 'extra_fee', 'purchase', 'payment');
 
+-- The house-local date of a phone's time. Without the lower bound, converting the earliest valid
+-- timestamp would overflow and fail every read of the ledger.
+CREATE FUNCTION compute_entry_date(instant timestamptz, timezone text) RETURNS date
+LANGUAGE sql STABLE AS $$
+    SELECT (greatest(instant, 'epoch') AT TIME ZONE timezone)::date
+$$;
+
 -- Everything behind a cleaner's balance. The ledger's order is (entry_date, recorded_at, kind, id).
 CREATE VIEW ledger_entries (
     id, owner_id, cleaner_id, kind, amount_cents,
@@ -79,11 +86,11 @@ CREATE VIEW ledger_entries (
 ) AS
 SELECT cleanings.id, cleanings.owner_id, cleaner_id, 'cleaning'::ledger_entry_kind,
        cleanings.fee_cents,
-       (least(finished_at, finish_received_at) AT TIME ZONE houses.timezone)::date,
+       compute_entry_date(least(finished_at, finish_received_at), houses.timezone),
        coalesce(finish_received_at, finished_at),
        cleanings.id, '', NULL::language_tag,
        false, NULL::purchase_status, true
-FROM cleanings JOIN houses ON houses.id = house_id
+FROM cleanings JOIN houses ON houses.owner_id = cleanings.owner_id AND houses.id = house_id
 WHERE status = 'finished'
 UNION ALL
 SELECT extra_fees.id, owner_id, cleaner_id, 'extra_fee', amount_cents,
@@ -93,7 +100,7 @@ SELECT extra_fees.id, owner_id, cleaner_id, 'extra_fee', amount_cents,
 FROM extra_fees JOIN owners ON owners.id = owner_id
 UNION ALL
 SELECT purchases.id, purchases.owner_id, cleaner_id, 'purchase', amount_cents,
-       (purchases.created_at AT TIME ZONE houses.timezone)::date, received_at,
+       compute_entry_date(purchases.created_at, houses.timezone), received_at,
        cleaning_id, description, language,
        false, status, status = 'approved'
 FROM purchases JOIN houses ON houses.id = house_id

@@ -17,7 +17,9 @@ async fn balance_is_fees_plus_approved_purchases_minus_payments() {
     create_finished_cleaning(&tenant, "2031-02-20").await;
     let cleaning_id = create_finished_cleaning(&tenant, "2031-02-24").await;
     let purchase_id = create_purchase(&tenant, cleaning_id, json!({ "amountCents": 1200 })).await;
-    review_purchase(&tenant, purchase_id, "approved").await.expect_success();
+    review_purchase(&tenant, purchase_id, "approved")
+        .await
+        .expect_success();
 
     create_payment(&tenant, json!({ "amountCents": 6000 })).await;
 
@@ -45,9 +47,17 @@ async fn breakdown_starts_at_the_last_payment() {
     let tenant = app.create_tenant().await;
     create_finished_cleaning(&tenant, "2031-02-10").await;
     create_finished_cleaning(&tenant, "2031-02-20").await;
-    create_extra_fee(&tenant, json!({ "amountCents": 700, "earnedOn": "2031-02-21" })).await;
+    create_extra_fee(
+        &tenant,
+        json!({ "amountCents": 700, "earnedOn": "2031-02-21" }),
+    )
+    .await;
 
-    create_payment(&tenant, json!({ "amountCents": 3000, "paidOn": "2031-02-15" })).await;
+    create_payment(
+        &tenant,
+        json!({ "amountCents": 3000, "paidOn": "2031-02-15" }),
+    )
+    .await;
 
     let expected = json!({
         "cleanerId": tenant.cleaner.id,
@@ -112,12 +122,20 @@ async fn balance_list_has_each_cleaners_own_balance() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
     let request = json!({ "id": Uuid::new_v4(), "displayName": "Bia Lima", "language": "pt-BR" });
-    tenant.owner.api.post("/cleaners", &request).await.expect_success();
+    tenant
+        .owner
+        .api
+        .post("/cleaners", &request)
+        .await
+        .expect_success();
     create_finished_cleaning(&tenant, "2031-02-20").await;
 
     let balances = tenant.owner.api.list_items("/balances").await;
 
-    assert_eq!(collect_field(&balances, "cleanerName"), json!(["Ana Souza", "Bia Lima"]));
+    assert_eq!(
+        collect_field(&balances, "cleanerName"),
+        json!(["Ana Souza", "Bia Lima"])
+    );
     assert_eq!(collect_field(&balances, "owedCents"), json!([5000, 0]));
 }
 

@@ -42,7 +42,12 @@ prop_compose! {
 }
 
 async fn record_entry(tenant: &Tenant, cleaning_id: Uuid, entry: &Entry) {
-    let Entry { amount_cents, date, is_counted, .. } = entry;
+    let Entry {
+        amount_cents,
+        date,
+        is_counted,
+        ..
+    } = entry;
     let instant = format!("{date}T18:00:00Z");
     match entry.kind {
         Cleaning if !is_counted => {}
@@ -88,7 +93,11 @@ async fn record_ledger(app: &TestApp, entries: &[Entry]) -> Value {
 }
 
 fn sum_amounts(entries: &[Entry], kind: LedgerEntryKind) -> i64 {
-    entries.iter().filter(|entry| entry.kind == kind).map(|entry| entry.amount_cents).sum()
+    entries
+        .iter()
+        .filter(|entry| entry.kind == kind)
+        .map(|entry| entry.amount_cents)
+        .sum()
 }
 
 fn compute_signed_balance(entries: &[Entry]) -> i64 {

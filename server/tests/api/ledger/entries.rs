@@ -41,9 +41,14 @@ async fn entries_are_paged_by_date_then_time_recorded() {
     let extra_fee_id = create_extra_fee(tenant, json!({})).await;
     let cleaning_id = create_finished_cleaning(tenant, "2031-02-20").await;
 
-    let entry_ids = fixture.collect_paged_ids(&build_cleaner_path(tenant, "ledger")).await;
+    let entry_ids = fixture
+        .collect_paged_ids(&build_cleaner_path(tenant, "ledger"))
+        .await;
 
-    assert_eq!(entry_ids, [extra_fee_id, payment_id, purchase_id, cleaning_id]);
+    assert_eq!(
+        entry_ids,
+        [extra_fee_id, payment_id, purchase_id, cleaning_id]
+    );
 }
 
 #[tokio::test]
@@ -69,7 +74,12 @@ async fn entry_date_is_house_local_and_clamped_between_the_epoch_and_arrival() {
 async fn each_role_gets_translations_of_the_others_notes() {
     let fixture = CleaningFixture::create_in(spawn_app_with_fake_translator().await).await;
     let tenant = &fixture.tenant;
-    create_purchase(tenant, fixture.cleaning_id, json!({ "description": "Rodo" })).await;
+    create_purchase(
+        tenant,
+        fixture.cleaning_id,
+        json!({ "description": "Rodo" }),
+    )
+    .await;
     create_extra_fee(tenant, json!({ "note": "Tip" })).await;
     let path = build_cleaner_path(tenant, "ledger");
 
@@ -83,7 +93,9 @@ async fn each_role_gets_translations_of_the_others_notes() {
 #[tokio::test]
 async fn every_amount_is_between_one_cent_and_the_limit() {
     let fixture = CleaningFixture::create().await;
-    for (amount_cents, expected_status) in [(0, 422), (1, 200), (100_000_000, 200), (100_000_001, 422)] {
+    for (amount_cents, expected_status) in
+        [(0, 422), (1, 200), (100_000_000, 200), (100_000_001, 422)]
+    {
         let amount = json!({ "amountCents": amount_cents });
 
         let responses = [
@@ -120,7 +132,12 @@ async fn first_entry_locks_the_currency() {
     let fixture = CleaningFixture::create().await;
     create_purchase(&fixture.tenant, fixture.cleaning_id, json!({})).await;
 
-    let response = fixture.tenant.owner.api.patch("/owner", &json!({ "currency": "BRL" })).await;
+    let response = fixture
+        .tenant
+        .owner
+        .api
+        .patch("/owner", &json!({ "currency": "BRL" }))
+        .await;
 
     response.assert_error(409, "currency_locked");
 }

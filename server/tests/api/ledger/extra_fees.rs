@@ -16,7 +16,10 @@ async fn fee_for_a_cancelled_cleaning_counts_and_names_its_house() {
     create_extra_fee(&fixture.tenant, fields).await;
 
     assert_eq!(get_balance(&fixture.tenant).await["owedCents"], 5000);
-    assert_eq!(list_entries(&fixture.tenant).await[0]["houseName"], "Harbor Cottage");
+    assert_eq!(
+        list_entries(&fixture.tenant).await[0]["houseName"],
+        "Harbor Cottage"
+    );
 }
 
 #[tokio::test]
@@ -58,7 +61,9 @@ async fn voided_fee_can_be_replaced() {
     let fixture = CleaningFixture::create().await;
     let fields = json!({ "cleaningId": fixture.cleaning_id });
     let fee_id = create_extra_fee(&fixture.tenant, fields.clone()).await;
-    void_entry(&fixture.tenant, "extra-fees", fee_id).await.expect_success();
+    void_entry(&fixture.tenant, "extra-fees", fee_id)
+        .await
+        .expect_success();
 
     let response = send_extra_fee(&fixture.tenant, fields).await;
 
@@ -72,10 +77,15 @@ async fn fee_voided_twice_is_listed_and_not_counted() {
     let fee_id = create_extra_fee(&tenant, json!({})).await;
 
     for _ in 0..2 {
-        void_entry(&tenant, "extra-fees", fee_id).await.expect_success();
+        void_entry(&tenant, "extra-fees", fee_id)
+            .await
+            .expect_success();
     }
 
-    assert_eq!(collect_field(&list_entries(&tenant).await, "voided"), json!([true]));
+    assert_eq!(
+        collect_field(&list_entries(&tenant).await, "voided"),
+        json!([true])
+    );
     assert_eq!(get_balance(&tenant).await["owedCents"], 0);
 }
 
@@ -84,7 +94,8 @@ async fn fee_for_another_owners_cleaning_returns_404() {
     let fixture = CleaningFixture::create().await;
     let other_tenant = fixture.app.create_tenant().await;
 
-    let response = send_extra_fee(&other_tenant, json!({ "cleaningId": fixture.cleaning_id })).await;
+    let response =
+        send_extra_fee(&other_tenant, json!({ "cleaningId": fixture.cleaning_id })).await;
 
     response.assert_error(404, "not_found");
 }

@@ -55,7 +55,10 @@ async fn repeated_payment_counts_and_notifies_once() {
     create_payment(&tenant, fields).await;
 
     assert_eq!(get_balance(&tenant).await["creditCents"], 6000);
-    assert_eq!(tenant.cleaner.api.list_items("/notifications").await.len(), 1);
+    assert_eq!(
+        tenant.cleaner.api.list_items("/notifications").await.len(),
+        1
+    );
 }
 
 #[tokio::test]
@@ -64,9 +67,14 @@ async fn voided_payment_is_listed_and_not_counted() {
     let tenant = app.create_tenant().await;
     let payment_id = create_payment(&tenant, json!({})).await;
 
-    void_entry(&tenant, "payments", payment_id).await.expect_success();
+    void_entry(&tenant, "payments", payment_id)
+        .await
+        .expect_success();
 
-    assert_eq!(collect_field(&list_entries(&tenant).await, "voided"), json!([true]));
+    assert_eq!(
+        collect_field(&list_entries(&tenant).await, "voided"),
+        json!([true])
+    );
     assert_eq!(get_balance(&tenant).await["creditCents"], 0);
 }
 
@@ -75,7 +83,9 @@ async fn repeated_void_returns_204() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
     let payment_id = create_payment(&tenant, json!({})).await;
-    void_entry(&tenant, "payments", payment_id).await.expect_success();
+    void_entry(&tenant, "payments", payment_id)
+        .await
+        .expect_success();
 
     let response = void_entry(&tenant, "payments", payment_id).await;
 
@@ -87,7 +97,9 @@ async fn replay_does_not_restore_a_voided_payment() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
     let payment_id = create_payment(&tenant, json!({})).await;
-    void_entry(&tenant, "payments", payment_id).await.expect_success();
+    void_entry(&tenant, "payments", payment_id)
+        .await
+        .expect_success();
 
     let response = send_payment(&tenant, json!({ "id": payment_id })).await;
 

@@ -56,7 +56,10 @@ async fn each_changed_decision_notifies_the_cleaner() {
     }
 
     let payloads = list_review_payloads(tenant).await;
-    assert_eq!(collect_field(&payloads, "purchaseStatus"), json!(["rejected", "approved"]));
+    assert_eq!(
+        collect_field(&payloads, "purchaseStatus"),
+        json!(["rejected", "approved"])
+    );
     assert_eq!(payloads[0]["actorName"], "Olivia Hart");
 }
 
@@ -65,7 +68,9 @@ async fn replayed_purchase_keeps_its_decision() {
     let fixture = CleaningFixture::create().await;
     let tenant = &fixture.tenant;
     let id = create_purchase(tenant, fixture.cleaning_id, json!({})).await;
-    review_purchase(tenant, id, "approved").await.expect_success();
+    review_purchase(tenant, id, "approved")
+        .await
+        .expect_success();
 
     let response = send_purchase(tenant, fixture.cleaning_id, json!({ "id": id })).await;
 
@@ -78,7 +83,12 @@ async fn cleaner_cannot_approve_her_purchase() {
     let id = create_purchase(&fixture.tenant, fixture.cleaning_id, json!({})).await;
     let path = format!("/purchases/{id}/status");
 
-    let response = fixture.tenant.cleaner.api.put(&path, &json!({ "status": "approved" })).await;
+    let response = fixture
+        .tenant
+        .cleaner
+        .api
+        .put(&path, &json!({ "status": "approved" }))
+        .await;
 
     response.assert_error(403, "forbidden");
 }
@@ -91,5 +101,8 @@ async fn another_owner_cannot_review_a_purchase() {
     let response = review_purchase(&fixture.app.create_tenant().await, id, "approved").await;
 
     response.assert_error(404, "not_found");
-    assert_eq!(list_entries(&fixture.tenant).await[0]["purchaseStatus"], "pending");
+    assert_eq!(
+        list_entries(&fixture.tenant).await[0]["purchaseStatus"],
+        "pending"
+    );
 }

@@ -13,7 +13,12 @@ use crate::{
 async fn purchase_is_pending_in_the_owners_currency() {
     let fixture = CleaningFixture::create().await;
     let tenant = &fixture.tenant;
-    tenant.owner.api.patch("/owner", &json!({ "currency": "BRL" })).await.expect_success();
+    tenant
+        .owner
+        .api
+        .patch("/owner", &json!({ "currency": "BRL" }))
+        .await
+        .expect_success();
 
     let response = send_purchase(tenant, fixture.cleaning_id, json!({ "currency": "EUR" })).await;
 
@@ -83,14 +88,22 @@ async fn purchase_after_reassignment_and_house_deletion_is_stored() {
 async fn receipt_may_arrive_after_the_purchase() {
     let fixture = CleaningFixture::create().await;
     let (tenant, photo_id) = (&fixture.tenant, Uuid::new_v4());
-    let id = create_purchase(tenant, fixture.cleaning_id, json!({ "photoIds": [photo_id] })).await;
+    let id = create_purchase(
+        tenant,
+        fixture.cleaning_id,
+        json!({ "photoIds": [photo_id] }),
+    )
+    .await;
     let fields = json!({ "id": photo_id, "phase": "receipt", "purchaseId": id });
 
     let photo = upload_photo(&tenant.cleaner.api, fixture.cleaning_id, fields).await;
 
     let purchase = fixture.get_as_owner(&format!("/purchases/{id}")).await;
     let receipts = purchase["photos"].as_array().unwrap();
-    assert_eq!(collect_field(receipts, "storageKey"), json!([photo["storageKey"]]));
+    assert_eq!(
+        collect_field(receipts, "storageKey"),
+        json!([photo["storageKey"]])
+    );
 }
 
 #[tokio::test]
@@ -119,7 +132,9 @@ async fn purchases_are_filtered_by_status() {
     let fixture = CleaningFixture::create().await;
     let pending_id = create_purchase(&fixture.tenant, fixture.cleaning_id, json!({})).await;
     let approved_id = create_purchase(&fixture.tenant, fixture.cleaning_id, json!({})).await;
-    review_purchase(&fixture.tenant, approved_id, "approved").await.expect_success();
+    review_purchase(&fixture.tenant, approved_id, "approved")
+        .await
+        .expect_success();
 
     let purchases = fixture.list_as_owner("/purchases?status=pending").await;
 
@@ -130,7 +145,12 @@ async fn purchases_are_filtered_by_status() {
 async fn description_is_translated_for_the_owner() {
     let fixture = CleaningFixture::create_in(spawn_app_with_fake_translator().await).await;
     let tenant = &fixture.tenant;
-    let id = create_purchase(tenant, fixture.cleaning_id, json!({ "description": "Rodo" })).await;
+    let id = create_purchase(
+        tenant,
+        fixture.cleaning_id,
+        json!({ "description": "Rodo" }),
+    )
+    .await;
 
     for path in ["/purchases".to_owned(), format!("/purchases/{id}")] {
         let translations = fixture.get_translations(&tenant.owner.api, &path).await;
@@ -151,7 +171,10 @@ async fn cleaner_reads_only_her_own_purchases() {
         let response = cleaner.api.get(&format!("/purchases/{purchase_id}")).await;
 
         assert_eq!(response.status, expected_status);
-        assert_eq!(cleaner.api.list_items("/purchases").await.len(), expected_count);
+        assert_eq!(
+            cleaner.api.list_items("/purchases").await.len(),
+            expected_count
+        );
     }
 }
 

@@ -31,7 +31,11 @@ pub async fn create_finished_cleaning(tenant: &Tenant, date: &str) -> Uuid {
 pub async fn send_payment(tenant: &Tenant, overrides: Value) -> ApiResponse {
     let defaults = json!({ "id": Uuid::new_v4(), "amountCents": 6000, "paidOn": "2031-03-01" });
     let path = build_cleaner_path(tenant, "payments");
-    tenant.owner.api.post(&path, &merge_fields(defaults, overrides)).await
+    tenant
+        .owner
+        .api
+        .post(&path, &merge_fields(defaults, overrides))
+        .await
 }
 
 pub async fn create_payment(tenant: &Tenant, overrides: Value) -> Uuid {
@@ -41,7 +45,11 @@ pub async fn create_payment(tenant: &Tenant, overrides: Value) -> Uuid {
 pub async fn send_extra_fee(tenant: &Tenant, overrides: Value) -> ApiResponse {
     let defaults = json!({ "id": Uuid::new_v4(), "amountCents": 2500, "earnedOn": "2031-03-01" });
     let path = build_cleaner_path(tenant, "extra-fees");
-    tenant.owner.api.post(&path, &merge_fields(defaults, overrides)).await
+    tenant
+        .owner
+        .api
+        .post(&path, &merge_fields(defaults, overrides))
+        .await
 }
 
 pub async fn create_extra_fee(tenant: &Tenant, overrides: Value) -> Uuid {
@@ -63,14 +71,26 @@ pub async fn send_purchase(tenant: &Tenant, cleaning_id: Uuid, overrides: Value)
         "occurredAt": START_TIME,
     });
     let path = format!("/cleanings/{cleaning_id}/purchases");
-    tenant.cleaner.api.post(&path, &merge_fields(defaults, overrides)).await
+    tenant
+        .cleaner
+        .api
+        .post(&path, &merge_fields(defaults, overrides))
+        .await
 }
 
 pub async fn create_purchase(tenant: &Tenant, cleaning_id: Uuid, overrides: Value) -> Uuid {
-    get_id(&send_purchase(tenant, cleaning_id, overrides).await.expect_success())
+    get_id(
+        &send_purchase(tenant, cleaning_id, overrides)
+            .await
+            .expect_success(),
+    )
 }
 
 pub async fn review_purchase(tenant: &Tenant, purchase_id: Uuid, status: &str) -> ApiResponse {
     let path = format!("/purchases/{purchase_id}/status");
-    tenant.owner.api.put(&path, &json!({ "status": status })).await
+    tenant
+        .owner
+        .api
+        .put(&path, &json!({ "status": status }))
+        .await
 }

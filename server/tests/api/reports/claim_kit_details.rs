@@ -29,7 +29,12 @@ async fn connect_airbnb_feed(tenant: &Tenant) {
         .await;
     let path = format!("/houses/{}/calendar-connections", tenant.house.id);
     let request = json!({ "id": Uuid::new_v4(), "kind": "ical", "feedUrl": server.uri() });
-    tenant.owner.api.post(&path, &request).await.expect_success();
+    tenant
+        .owner
+        .api
+        .post(&path, &request)
+        .await
+        .expect_success();
 }
 
 #[tokio::test]
@@ -38,7 +43,11 @@ async fn synced_cleaning_names_its_reservation() {
     let tenant = app.create_tenant().await;
     connect_airbnb_feed(&tenant).await;
     let cleaning_id = get_id(&tenant.cleaner.api.list_items("/schedule").await[0]);
-    let fixture = CleaningFixture { app, tenant, cleaning_id };
+    let fixture = CleaningFixture {
+        app,
+        tenant,
+        cleaning_id,
+    };
     let report_id = fixture.create_report(json!({})).await;
 
     let kit = fixture.get_claim_kit(report_id).await;
@@ -76,7 +85,9 @@ async fn cleaning_without_a_reservation_has_only_a_checkout_date() {
 #[tokio::test]
 async fn kit_has_the_address_and_not_the_entry_notes() {
     let fixture = CleaningFixture::create().await;
-    fixture.update_house(json!({ "address": "12 Pier Road", "entryNotes": "Lockbox 4821" })).await;
+    fixture
+        .update_house(json!({ "address": "12 Pier Road", "entryNotes": "Lockbox 4821" }))
+        .await;
     let report_id = fixture.create_report(json!({})).await;
 
     let kit = fixture.get_claim_kit(report_id).await;
@@ -91,12 +102,17 @@ async fn ai_summary_is_excluded_from_the_kit_and_its_translations() {
     let texts = json!({ "description": "Pia quebrada", "summary": "Resumo" });
     let report_id = fixture.create_report(texts).await;
     let report_path = format!("/reports/{report_id}");
-    fixture.get_translations(&fixture.tenant.owner.api, &report_path).await;
+    fixture
+        .get_translations(&fixture.tenant.owner.api, &report_path)
+        .await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 
     assert!(!kit.to_string().contains("Resumo"));
-    assert_eq!(kit["translations"], json!({ "Pia quebrada": "[en] Pia quebrada" }));
+    assert_eq!(
+        kit["translations"],
+        json!({ "Pia quebrada": "[en] Pia quebrada" })
+    );
 }
 
 /// The app escapes the texts when it builds the HTML, so the server must not.
@@ -106,7 +122,9 @@ async fn markup_in_the_description_and_house_name_is_returned_verbatim() {
     let house_name = r#"<b>Casa</b> & "Mar""#;
     let description = "</td><h1>TV</h1> &amp; sofá";
     fixture.update_house(json!({ "name": house_name })).await;
-    let report_id = fixture.create_report(json!({ "description": description })).await;
+    let report_id = fixture
+        .create_report(json!({ "description": description }))
+        .await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 
@@ -120,7 +138,10 @@ async fn kit_of_another_owner_returns_404() {
     let report_id = fixture.create_report(json!({})).await;
     let other_owner = fixture.app.create_owner().await;
 
-    let response = other_owner.api.get(&format!("/reports/{report_id}/claim-kit")).await;
+    let response = other_owner
+        .api
+        .get(&format!("/reports/{report_id}/claim-kit"))
+        .await;
 
     response.assert_error(404, "not_found");
 }

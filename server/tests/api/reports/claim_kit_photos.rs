@@ -13,11 +13,19 @@ impl CleaningFixture {
     /// Returns the ids of the cleaning and of its after photo of the bedroom.
     async fn create_photographed_cleaning(&self, date: &str) -> (Uuid, Uuid) {
         let cleaning_id = self.tenant.create_cleaning(date).await;
-        self.upload_area_photo(cleaning_id, "Kitchen", "after").await;
-        let photo_id = self.upload_area_photo(cleaning_id, "Bedroom", "after").await;
+        self.upload_area_photo(cleaning_id, "Kitchen", "after")
+            .await;
+        let photo_id = self
+            .upload_area_photo(cleaning_id, "Bedroom", "after")
+            .await;
         let path = format!("/cleanings/{cleaning_id}/finish");
         let request = json!({ "finishedAt": format!("{date}T18:00:00Z"), "photos": [] });
-        self.tenant.cleaner.api.post(&path, &request).await.expect_success();
+        self.tenant
+            .cleaner
+            .api
+            .post(&path, &request)
+            .await
+            .expect_success();
         (cleaning_id, photo_id)
     }
 
@@ -25,7 +33,9 @@ impl CleaningFixture {
     async fn create_photographed_report(&self, area_name: Option<&str>) -> (Uuid, Uuid) {
         let photo_id = Uuid::new_v4();
         let area_id = area_name.map(|name| self.get_area_id(name));
-        let report_id = self.create_report(json!({ "areaId": area_id, "photoIds": [photo_id] })).await;
+        let report_id = self
+            .create_report(json!({ "areaId": area_id, "photoIds": [photo_id] }))
+            .await;
         let fields = json!({ "id": photo_id, "phase": "evidence", "reportId": report_id });
         upload_photo(&self.tenant.cleaner.api, self.cleaning_id, fields).await;
         (report_id, photo_id)
@@ -40,12 +50,17 @@ fn collect_ids(photos: &Value) -> Value {
 async fn before_side_preselects_the_areas_previous_after_photos() {
     let fixture = CleaningFixture::create().await;
     let (previous_id, cleaned_id) = fixture.create_photographed_cleaning("2031-02-24").await;
-    let arrival_id = fixture.upload_area_photo(previous_id, "Bedroom", "before").await;
+    let arrival_id = fixture
+        .upload_area_photo(previous_id, "Bedroom", "before")
+        .await;
     let (report_id, evidence_id) = fixture.create_photographed_report(Some("Bedroom")).await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 
-    assert_eq!(collect_ids(&kit["beforePhotos"]), json!([cleaned_id, arrival_id]));
+    assert_eq!(
+        collect_ids(&kit["beforePhotos"]),
+        json!([cleaned_id, arrival_id])
+    );
     assert_eq!(kit["preselectedPhotoIds"], json!([evidence_id, cleaned_id]));
     assert_eq!(kit["previousFinishedAt"], "2031-02-24T18:00:00Z");
 }
@@ -54,14 +69,23 @@ async fn before_side_preselects_the_areas_previous_after_photos() {
 async fn after_side_preselects_the_evidence_and_the_areas_arrival_photos() {
     let fixture = CleaningFixture::create().await;
     let cleaning_id = fixture.cleaning_id;
-    let cleaned_id = fixture.upload_area_photo(cleaning_id, "Bedroom", "after").await;
-    let arrival_id = fixture.upload_area_photo(cleaning_id, "Bedroom", "before").await;
-    fixture.upload_area_photo(cleaning_id, "Kitchen", "before").await;
+    let cleaned_id = fixture
+        .upload_area_photo(cleaning_id, "Bedroom", "after")
+        .await;
+    let arrival_id = fixture
+        .upload_area_photo(cleaning_id, "Bedroom", "before")
+        .await;
+    fixture
+        .upload_area_photo(cleaning_id, "Kitchen", "before")
+        .await;
     let (report_id, evidence_id) = fixture.create_photographed_report(Some("Bedroom")).await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 
-    assert_eq!(collect_ids(&kit["afterPhotos"]), json!([evidence_id, arrival_id, cleaned_id]));
+    assert_eq!(
+        collect_ids(&kit["afterPhotos"]),
+        json!([evidence_id, arrival_id, cleaned_id])
+    );
     assert_eq!(kit["preselectedPhotoIds"], json!([evidence_id, arrival_id]));
 }
 
@@ -94,7 +118,9 @@ async fn cancelled_cleaning_in_between_is_skipped() {
     let fixture = CleaningFixture::create().await;
     let (_, expected_id) = fixture.create_photographed_cleaning("2031-02-20").await;
     let cancelled_id = fixture.tenant.create_cleaning("2031-02-24").await;
-    fixture.upload_area_photo(cancelled_id, "Bedroom", "after").await;
+    fixture
+        .upload_area_photo(cancelled_id, "Bedroom", "after")
+        .await;
     fixture.cancel_cleaning(cancelled_id).await;
     let (report_id, _) = fixture.create_photographed_report(Some("Bedroom")).await;
 
@@ -110,7 +136,9 @@ async fn renamed_area_keeps_its_earlier_photos() {
     let mut areas = fixture.tenant.house.request["areas"].clone();
     areas[1]["name"] = json!("Main suite");
     fixture.update_house(json!({ "areas": areas })).await;
-    let report_id = fixture.create_report(json!({ "areaId": areas[1]["id"] })).await;
+    let report_id = fixture
+        .create_report(json!({ "areaId": areas[1]["id"] }))
+        .await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 
@@ -123,7 +151,9 @@ async fn photos_still_uploading_are_counted_and_not_offered() {
     let fixture = CleaningFixture::create().await;
     let previous_id = fixture.tenant.create_cleaning("2031-02-24").await;
     finish_without_uploads(&fixture.tenant, previous_id, "2031-02-24T18:00:00Z").await;
-    let report_id = fixture.create_report(json!({ "areaId": fixture.get_area_id("Bedroom") })).await;
+    let report_id = fixture
+        .create_report(json!({ "areaId": fixture.get_area_id("Bedroom") }))
+        .await;
 
     let kit = fixture.get_claim_kit(report_id).await;
 

@@ -22,7 +22,10 @@ pub fn merge_fields(mut base: Value, overrides: Value) -> Value {
 }
 
 pub fn collect_field(records: &[Value], field_name: &str) -> Value {
-    records.iter().map(|record| record[field_name].clone()).collect()
+    records
+        .iter()
+        .map(|record| record[field_name].clone())
+        .collect()
 }
 
 pub fn build_report_request(overrides: Value) -> Value {
@@ -50,7 +53,11 @@ impl CleaningFixture {
     pub async fn create_in(app: TestApp) -> Self {
         let tenant = app.create_tenant().await;
         let cleaning_id = tenant.create_cleaning("2031-03-01").await;
-        Self { app, tenant, cleaning_id }
+        Self {
+            app,
+            tenant,
+            cleaning_id,
+        }
     }
 
     pub fn get_area_id(&self, name: &str) -> Uuid {
@@ -72,7 +79,12 @@ impl CleaningFixture {
 
     pub async fn cancel_cleaning(&self, cleaning_id: Uuid) {
         let path = format!("/cleanings/{cleaning_id}/cancel");
-        self.tenant.owner.api.post(&path, &json!({})).await.expect_success();
+        self.tenant
+            .owner
+            .api
+            .post(&path, &json!({}))
+            .await
+            .expect_success();
     }
 
     /// Returns the new cleaner who now has the cleaning.
@@ -118,7 +130,8 @@ impl CleaningFixture {
     }
 
     pub async fn get_claim_kit(&self, report_id: Uuid) -> Value {
-        self.get_as_owner(&format!("/reports/{report_id}/claim-kit")).await
+        self.get_as_owner(&format!("/reports/{report_id}/claim-kit"))
+            .await
     }
 
     pub async fn send_flag(&self, request: &Value) -> ApiResponse {
@@ -133,7 +146,11 @@ impl CleaningFixture {
 
     pub async fn set_flag_state(&self, flag_id: Uuid, state: &str) -> ApiResponse {
         let path = format!("/supply-flags/{flag_id}");
-        self.tenant.owner.api.patch(&path, &json!({ "state": state })).await
+        self.tenant
+            .owner
+            .api
+            .patch(&path, &json!({ "state": state }))
+            .await
     }
 
     /// Reads `path`, which queues its texts, runs the translation job, and reads it again.
@@ -153,5 +170,10 @@ pub async fn finish_without_uploads(tenant: &Tenant, cleaning_id: Uuid, finished
         .collect();
     let path = format!("/cleanings/{cleaning_id}/finish");
     let request = json!({ "finishedAt": finished_at, "photos": photos });
-    tenant.cleaner.api.post(&path, &request).await.expect_success();
+    tenant
+        .cleaner
+        .api
+        .post(&path, &request)
+        .await
+        .expect_success();
 }

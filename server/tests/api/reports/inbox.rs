@@ -9,7 +9,13 @@ use crate::{
 
 async fn update_report(fixture: &CleaningFixture, report_id: Uuid, changes: Value) -> Value {
     let path = format!("/reports/{report_id}");
-    fixture.tenant.owner.api.patch(&path, &changes).await.expect_success()
+    fixture
+        .tenant
+        .owner
+        .api
+        .patch(&path, &changes)
+        .await
+        .expect_success()
 }
 
 #[tokio::test]
@@ -17,7 +23,9 @@ async fn reports_are_paged_newest_first() {
     let fixture = CleaningFixture::create().await;
     let first_id = fixture.create_report(json!({})).await;
     let second_id = fixture.create_report(json!({})).await;
-    let delayed_id = fixture.create_report(json!({ "occurredAt": "2031-02-28T12:00:00Z" })).await;
+    let delayed_id = fixture
+        .create_report(json!({ "occurredAt": "2031-02-28T12:00:00Z" }))
+        .await;
 
     let report_ids = fixture.collect_paged_ids("/reports").await;
 
@@ -54,10 +62,16 @@ async fn reports_are_filtered_by_type() {
 async fn reports_are_filtered_by_house() {
     let fixture = CleaningFixture::create().await;
     fixture.create_report(json!({})).await;
-    let other_house = fixture.tenant.owner.create_house(build_house_request(None)).await;
+    let other_house = fixture
+        .tenant
+        .owner
+        .create_house(build_house_request(None))
+        .await;
 
     for (house_id, expected_count) in [(fixture.tenant.house.id, 1), (other_house.id, 0)] {
-        let reports = fixture.list_as_owner(&format!("/reports?houseId={house_id}")).await;
+        let reports = fixture
+            .list_as_owner(&format!("/reports?houseId={house_id}"))
+            .await;
 
         assert_eq!(reports.len(), expected_count);
     }
@@ -131,7 +145,9 @@ async fn description_and_summary_are_translated_for_the_owner() {
     let expected = json!({ "Pia vazando": "[en] Pia vazando", "A pia vaza.": "[en] A pia vaza." });
 
     for path in ["/reports".to_owned(), format!("/reports/{report_id}")] {
-        let translations = fixture.get_translations(&fixture.tenant.owner.api, &path).await;
+        let translations = fixture
+            .get_translations(&fixture.tenant.owner.api, &path)
+            .await;
 
         assert_eq!(translations, expected, "{path}");
     }
@@ -155,7 +171,10 @@ async fn another_owner_cannot_change_a_report() {
     let path = format!("/reports/{}", fixture.create_report(json!({})).await);
     let other_owner = fixture.app.create_owner().await;
 
-    let response = other_owner.api.patch(&path, &json!({ "status": "resolved" })).await;
+    let response = other_owner
+        .api
+        .patch(&path, &json!({ "status": "resolved" }))
+        .await;
 
     response.assert_error(404, "not_found");
     assert_eq!(fixture.get_as_owner(&path).await["status"], "open");

@@ -9,7 +9,10 @@ use crate::{
 
 async fn add_item(owner: &TestOwner, house_id: Uuid, item: &str) -> ApiResponse {
     let path = format!("/houses/{house_id}/supply-flags");
-    owner.api.post(&path, &json!({ "id": Uuid::new_v4(), "item": item })).await
+    owner
+        .api
+        .post(&path, &json!({ "id": Uuid::new_v4(), "item": item }))
+        .await
 }
 
 #[tokio::test]
@@ -20,11 +23,16 @@ async fn list_is_sorted_by_house_name_then_age() {
     let other_house = owner.create_house(request).await;
     fixture.flag_item("Sponges").await;
     fixture.flag_item("Coffee").await;
-    add_item(owner, other_house.id, "coffee").await.expect_success();
+    add_item(owner, other_house.id, "coffee")
+        .await
+        .expect_success();
 
     let flags = fixture.list_as_owner("/supply-flags").await;
 
-    assert_eq!(collect_field(&flags, "item"), json!(["coffee", "Sponges", "Coffee"]));
+    assert_eq!(
+        collect_field(&flags, "item"),
+        json!(["coffee", "Sponges", "Coffee"])
+    );
 }
 
 #[tokio::test]
@@ -56,12 +64,19 @@ async fn bought_item_is_listed_for_seven_days() {
     let fixture = CleaningFixture::create().await;
     let flag_id = fixture.flag_item("Coffee").await;
     fixture.app.clock.set_time("2031-03-10T12:00:00Z");
-    fixture.set_flag_state(flag_id, "bought").await.expect_success();
+    fixture
+        .set_flag_state(flag_id, "bought")
+        .await
+        .expect_success();
 
     for (now, expected_count) in [("2031-03-17T12:00:00Z", 1), ("2031-03-17T12:00:01Z", 0)] {
         fixture.app.clock.set_time(now);
 
-        assert_eq!(fixture.list_as_owner("/supply-flags").await.len(), expected_count, "{now}");
+        assert_eq!(
+            fixture.list_as_owner("/supply-flags").await.len(),
+            expected_count,
+            "{now}"
+        );
     }
 }
 
@@ -69,10 +84,16 @@ async fn bought_item_is_listed_for_seven_days() {
 async fn undo_replaces_a_flag_opened_in_the_meantime() {
     let fixture = CleaningFixture::create().await;
     let flag_id = fixture.flag_item("Coffee").await;
-    fixture.set_flag_state(flag_id, "bought").await.expect_success();
+    fixture
+        .set_flag_state(flag_id, "bought")
+        .await
+        .expect_success();
     fixture.flag_item("coffee").await;
 
-    let flag = fixture.set_flag_state(flag_id, "needed").await.expect_success();
+    let flag = fixture
+        .set_flag_state(flag_id, "needed")
+        .await
+        .expect_success();
 
     assert_eq!(flag["state"], "needed");
     assert_eq!(fixture.list_as_owner("/supply-flags").await, [flag]);
@@ -84,7 +105,10 @@ async fn repeated_undo_keeps_the_flag_open() {
     let flag_id = fixture.flag_item("Coffee").await;
 
     for state in ["bought", "needed", "needed"] {
-        fixture.set_flag_state(flag_id, state).await.expect_success();
+        fixture
+            .set_flag_state(flag_id, state)
+            .await
+            .expect_success();
     }
 
     let flags = fixture.list_as_owner("/supply-flags").await;
@@ -95,7 +119,13 @@ async fn repeated_undo_keeps_the_flag_open() {
 async fn deletion_is_idempotent() {
     let fixture = CleaningFixture::create().await;
     let path = format!("/supply-flags/{}", fixture.flag_item("Coffee").await);
-    fixture.tenant.owner.api.delete(&path).await.expect_success();
+    fixture
+        .tenant
+        .owner
+        .api
+        .delete(&path)
+        .await
+        .expect_success();
 
     let response = fixture.tenant.owner.api.delete(&path).await;
 
@@ -116,11 +146,15 @@ async fn items_of_a_deleted_house_are_not_listed() {
 #[tokio::test]
 async fn only_the_cleaners_free_text_is_translated() {
     let fixture = CleaningFixture::create_in(spawn_app_with_fake_translator().await).await;
-    fixture.update_house(json!({ "supplyItems": ["Firewood"] })).await;
+    fixture
+        .update_house(json!({ "supplyItems": ["Firewood"] }))
+        .await;
     fixture.flag_item("Firewood").await;
     fixture.flag_item("Rodo").await;
 
-    let translations = fixture.get_translations(&fixture.tenant.owner.api, "/supply-flags").await;
+    let translations = fixture
+        .get_translations(&fixture.tenant.owner.api, "/supply-flags")
+        .await;
 
     assert_eq!(translations, json!({ "Rodo": "[en] Rodo" }));
 }
@@ -134,7 +168,10 @@ async fn another_owner_cannot_change_the_list() {
 
     let responses = [
         add_item(&other_owner, fixture.tenant.house.id, "Sponges").await,
-        other_owner.api.patch(&path, &json!({ "state": "bought" })).await,
+        other_owner
+            .api
+            .patch(&path, &json!({ "state": "bought" }))
+            .await,
         other_owner.api.delete(&path).await,
     ];
 

@@ -12,7 +12,15 @@ async fn report_is_stored_with_its_answers() {
 
     let report = fixture.send_report(&request).await.expect_success();
 
-    for name in ["id", "type", "areaId", "severity", "guestCaused", "description", "summary"] {
+    for name in [
+        "id",
+        "type",
+        "areaId",
+        "severity",
+        "guestCaused",
+        "description",
+        "summary",
+    ] {
         assert_eq!(report[name], request[name], "{name}");
     }
     assert_eq!(report["area"], "Bedroom");
@@ -25,7 +33,9 @@ async fn report_is_stored_with_its_answers() {
 async fn report_alerts_the_owner_with_its_first_line() {
     let fixture = CleaningFixture::create().await;
 
-    let report_id = fixture.create_report(json!({ "description": "\n Pia vazando \r\nPinga." })).await;
+    let report_id = fixture
+        .create_report(json!({ "description": "\n Pia vazando \r\nPinga." }))
+        .await;
 
     let alerts = fixture.list_as_owner("/notifications").await;
     assert_eq!(collect_field(&alerts, "event"), json!(["attention"]));
@@ -41,7 +51,8 @@ async fn concurrent_replays_store_one_report_and_one_alert() {
     let fixture = CleaningFixture::create().await;
     let request = build_report_request(json!({}));
 
-    let (first, second) = tokio::join!(fixture.send_report(&request), fixture.send_report(&request));
+    let (first, second) =
+        tokio::join!(fixture.send_report(&request), fixture.send_report(&request));
 
     assert_eq!(first.expect_success(), second.expect_success());
     assert_eq!(fixture.list_as_owner("/reports").await.len(), 1);
@@ -167,7 +178,9 @@ async fn photo_of_another_report_returns_404_and_stores_nothing() {
     let shared_photo = json!({ "photoIds": [Uuid::new_v4()] });
     fixture.create_report(shared_photo.clone()).await;
 
-    let response = fixture.send_report(&build_report_request(shared_photo)).await;
+    let response = fixture
+        .send_report(&build_report_request(shared_photo))
+        .await;
 
     response.assert_error(404, "not_found");
     assert_eq!(fixture.list_as_owner("/reports").await.len(), 1);
@@ -179,7 +192,10 @@ async fn report_from_an_unassigned_cleaner_returns_404() {
     let other_cleaner = fixture.tenant.owner.create_cleaner().await;
     let path = format!("/cleanings/{}/reports", fixture.cleaning_id);
 
-    let response = other_cleaner.api.post(&path, &build_report_request(json!({}))).await;
+    let response = other_cleaner
+        .api
+        .post(&path, &build_report_request(json!({})))
+        .await;
 
     response.assert_error(404, "not_found");
 }

@@ -62,7 +62,10 @@ async fn summarize_with_response(response: ResponseTemplate) -> Value {
 async fn complete_answer_is_returned_trimmed() {
     let response = build_completion(json!("\nA cabeceira rachou. "), "stop");
 
-    assert_eq!(summarize_with_response(response).await, "A cabeceira rachou.");
+    assert_eq!(
+        summarize_with_response(response).await,
+        "A cabeceira rachou."
+    );
 }
 
 #[tokio::test]
@@ -88,7 +91,12 @@ async fn prompt_has_the_answers_and_the_cleaners_language() {
 
     let request = &server.received_requests().await.unwrap()[0];
     let prompt = request.body_json::<Value>().unwrap()["messages"].to_string();
-    for expected in ["Brazilian Portuguese", "Quarto", "unsafe", "Cabeceira rachada"] {
+    for expected in [
+        "Brazilian Portuguese",
+        "Quarto",
+        "unsafe",
+        "Cabeceira rachada",
+    ] {
         assert!(prompt.contains(expected), "{expected} is missing: {prompt}");
     }
 }
