@@ -1,1 +1,24 @@
-
+mod checklists;
+mod cleaner_links;
+mod cleaner_removal;
+mod cleaners;
+mod cleaning_assignment;
+mod cleaning_cancellation;
+mod cleaning_lists;
+mod cleaning_times;
+mod confirmations;
+mod default_cleaner;
+mod helpers;
+mod house_cards;
+mod house_creation;
+mod house_defaults;
+mod house_deletion;
+mod house_editing;
+mod house_limits;
+mod house_states;
+mod link_pages;
+mod manual_cleanings;
+mod risk_alerts;
+mod risk_deadlines;
+mod schedule;
+mod test_feed;
