@@ -86,11 +86,7 @@ pub async fn find_owner(
         Owner,
         r#"SELECT id, email, display_name, language, currency,
                   notify_prefs AS "notify_prefs: _", created_at,
-                  EXISTS (
-                      SELECT FROM ledger_entries WHERE owner_id = $1
-                        -- Cleanings are indexed by cleaner, not by owner.
-                        AND cleaner_id = ANY (ARRAY(SELECT id FROM cleaners WHERE owner_id = $1))
-                  ) AS "currency_locked!"
+                  EXISTS (SELECT FROM ledger_entries WHERE owner_id = $1) AS "currency_locked!"
            FROM owners WHERE id = $1"#,
         owner_id,
     )
