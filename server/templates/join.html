@@ -33,7 +33,9 @@
         <p>{{ locale.get_text("subtitle") }}</p>
       </header>
       <section class="valid-link">
-        <a class="button primary open-app" href="virada://join">{{ locale.get_text("open_app") }}</a>
+        <a class="button primary open-app" href="virada://join">
+          {{ locale.get_text("open_app") }}
+        </a>
         <h2>{{ locale.get_text("install_heading") }}</h2>
         <ol>
           <li>

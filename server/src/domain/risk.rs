@@ -60,7 +60,7 @@ pub struct CleaningFacts {
     pub next_checkin_at: Option<Timestamp>,
 }
 
-/// The cleaning's risks at `now`: why nobody will come, then the latest deadline that it missed.
+/// The cleaning's risks at `now`: why nobody will come, then the last deadline its cleaner missed.
 pub fn find_risks(
     cleaning: &CleaningFacts,
     time_zone: &TimeZone,
@@ -96,6 +96,9 @@ fn find_deadline_risk(
     time_zone: &TimeZone,
     now: Timestamp,
 ) -> Option<RiskReason> {
+    if !cleaning.is_assigned {
+        return None;
+    }
     if is_finish_overdue(cleaning, now) {
         return Some(RiskReason::FinishOverdue);
     }
@@ -126,7 +129,6 @@ fn is_start_overdue(cleaning: &CleaningFacts, now: Timestamp) -> bool {
 
 fn is_delivery_overdue(cleaning: &CleaningFacts, time_zone: &TimeZone, now: Timestamp) -> bool {
     let previous_date = cleaning.checkout_date.yesterday().unwrap_or(Date::MIN);
-    cleaning.is_assigned
-        && cleaning.confirmation_status == ConfirmationStatus::Undelivered
+    cleaning.confirmation_status == ConfirmationStatus::Undelivered
         && time_zone.to_datetime(now) >= previous_date.to_datetime(DELIVERY_DEADLINE)
 }

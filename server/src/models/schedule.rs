@@ -14,22 +14,28 @@ pub async fn list_schedule_cleaning_ids(
     now: Timestamp,
     bounds: PageBounds,
 ) -> sqlx::Result<Vec<Uuid>> {
-    // An index cannot serve a house-local date, so each has a wider bound on its instant too.
+    // An index cannot serve a house-local date, so `candidates` has wider bounds on instants.
     sqlx::query_scalar!(
-        "SELECT cleanings.id
-         FROM cleanings JOIN houses ON houses.id = house_id,
-             LATERAL (SELECT ($3::timestamptz AT TIME ZONE timezone)::date AS today) AS local
-         WHERE houses.owner_id = $1 AND cleanings.owner_id = $1 AND cleaner_id = $2
-             AND (
-                 status = 'in_progress'
-                 OR (status = 'scheduled'
-                     AND checkout_date >= today - 7 AND checkout_at > $3 - interval '9 days')
-                 OR ((finish_received_at AT TIME ZONE timezone)::date = today
-                     AND finish_received_at > $3 - interval '2 days')
-             )
-             AND ($4::timestamptz IS NULL OR (checkout_at, cleanings.id) > ($4, $5))
-         ORDER BY checkout_at, cleanings.id
-         LIMIT $6",
+        r#"WITH candidates AS (
+               SELECT * FROM cleanings WHERE owner_id = $1 AND status = 'in_progress'
+               UNION
+               SELECT * FROM cleanings WHERE checkout_at > $3::timestamptz - interval '9 days'
+               UNION
+               SELECT * FROM cleanings WHERE finish_received_at > $3 - interval '2 days'
+           )
+           SELECT candidates.id AS "id!"
+           FROM candidates JOIN houses ON houses.id = house_id,
+               LATERAL (SELECT ($3 AT TIME ZONE timezone)::date AS today) AS local
+           WHERE houses.owner_id = $1 AND cleaner_id = $2
+               AND CASE status
+                   WHEN 'in_progress' THEN true
+                   WHEN 'scheduled' THEN checkout_date >= today - 7
+                   WHEN 'finished'
+                       THEN least(finished_at, finish_received_at) AT TIME ZONE timezone >= today
+               END
+               AND ($4::timestamptz IS NULL OR (checkout_at, candidates.id) > ($4, $5))
+           ORDER BY checkout_at, candidates.id
+           LIMIT $6"#,
         owner_id,
         cleaner_id,
         now,

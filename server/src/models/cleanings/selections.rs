@@ -73,14 +73,17 @@ pub async fn list_past_cleaning_ids(
     bounds: PageBounds,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT cleanings.id FROM cleanings JOIN houses ON houses.id = house_id
-         WHERE cleanings.owner_id = $1
+        "SELECT id FROM cleanings
+         WHERE owner_id = $1
              AND ($2::uuid IS NULL OR cleaner_id = $2)
              AND ($3::uuid IS NULL OR house_id = $3)
-             AND checkout_date < ($4::timestamptz AT TIME ZONE timezone)::date
+             AND checkout_date < (
+                 SELECT ($4::timestamptz AT TIME ZONE timezone)::date
+                 FROM houses WHERE houses.id = house_id
+             )
              AND checkout_at <= coalesce($5, $4)
-             AND ($5 IS NULL OR (checkout_at, cleanings.id) < ($5, $6))
-         ORDER BY checkout_at DESC, cleanings.id DESC
+             AND ($5 IS NULL OR (checkout_at, id) < ($5, $6))
+         ORDER BY checkout_at DESC, id DESC
          LIMIT $7",
         session.owner_id,
         session.cleaner_id,
@@ -90,6 +93,8 @@ pub async fn list_past_cleaning_ids(
         bounds.cursor.map(|cursor| cursor.id),
         bounds.limit + 1,
     )
+    // A cached generic plan would sort the owner's whole history instead of following an index.
+    .persistent(false)
     .fetch_all(executor)
     .await
 }

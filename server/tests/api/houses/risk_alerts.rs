@@ -177,12 +177,23 @@ async fn card_shows_a_decline_months_ahead() {
 }
 
 #[tokio::test]
-async fn card_prefers_unassigned_to_an_overdue_reason() {
+async fn card_prefers_declined_to_an_overdue_reason() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
-    create_unassigned_cleaning(&tenant, "2031-02-26").await;
+    create_answered_cleaning(&tenant, "2031-02-26", "declined").await;
 
-    assert_eq!(list_card_reasons(&tenant).await, ["unassigned"]);
+    assert_eq!(list_card_reasons(&tenant).await, ["declined"]);
+}
+
+#[tokio::test]
+async fn unassigned_cleaning_raises_no_overdue_alert() {
+    let app = spawn_app().await;
+    let tenant = app.create_tenant().await;
+    create_unassigned_cleaning(&tenant, "2031-03-03").await;
+
+    let reasons = run_risk_job(&app, &tenant, "2031-03-05T11:00-05:00").await;
+
+    assert_eq!(reasons, json!(["unassigned"]));
 }
 
 #[tokio::test]

@@ -64,6 +64,17 @@ async fn schedule_lists_a_finished_cleaning_until_local_midnight() {
 }
 
 #[tokio::test]
+async fn schedule_omits_a_finish_of_yesterday_that_arrived_today() {
+    let app = spawn_app().await;
+    let tenant = app.create_tenant().await;
+    finish_cleaning(&tenant, tenant.create_cleaning("2031-02-28").await).await;
+
+    let ids = list_schedule_field(&tenant, "id").await;
+
+    assert!(ids.is_empty());
+}
+
+#[tokio::test]
 async fn schedule_omits_cancelled_cleanings() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
