@@ -48,6 +48,8 @@ CREATE TABLE todo_instances (
     ticked_by uuid,
     -- The phone's time of the last tick.
     ticked_at timestamptz,
+    -- The house was replanned after the cleaning's date passed without a Finish.
+    carried_over boolean NOT NULL DEFAULT false,
     -- NULL until Finish copies the to-do's text.
     frozen_text text,
     CHECK (done = (done_on IS NOT NULL)),

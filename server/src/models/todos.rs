@@ -1,3 +1,4 @@
+pub mod carry_over;
 pub mod instances;
 
 use jiff_sqlx::Date;

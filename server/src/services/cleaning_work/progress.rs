@@ -14,7 +14,6 @@ use crate::{
         house_lock::LockedHouse,
         notifications::insert_notifications,
     },
-    services::todos::recompute_todo_instances,
 };
 
 /// Starts the cleaning for a tick or photo from `occurred_at`, unless the work is late.
@@ -29,8 +28,6 @@ pub async fn record_progress(
         return record_late_work(transaction, house, cleaning, now).await;
     }
     if cleaning.status == CleaningStatus::Scheduled {
-        // Starting freezes the to-dos, so first carry over those of cleanings that were skipped.
-        recompute_todo_instances(transaction, house, now).await?;
         cleaning.status = CleaningStatus::InProgress;
     }
     Ok(mark_started(transaction, cleaning, occurred_at.into()).await?)

@@ -10,7 +10,7 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use crate::support::{ApiClient, ApiResponse, START_TIME, Tenant};
+use crate::{reports::merge_fields, support::{ApiClient, ApiResponse, START_TIME, Tenant}};
 
 pub fn encode_jpeg(image: &RgbImage) -> Vec<u8> {
     let mut file = Vec::new();
@@ -36,11 +36,10 @@ pub async fn send_upload(
         "stampText": "Harbor Cottage 2031-03-01 07:00 EST",
         "sha256": hex::encode(Sha256::digest(file)),
     });
-    let mut all_fields = default_fields.as_object().unwrap().clone();
-    all_fields.extend(fields.as_object().unwrap().clone());
+    let all_fields = merge_fields(default_fields, fields.clone());
     let mut form = Form::new().part("file", Part::bytes(file.to_vec()).file_name("photo.jpg"));
-    for (name, value) in all_fields {
-        form = form.text(name, value.as_str().unwrap().to_owned());
+    for (name, value) in all_fields.as_object().unwrap() {
+        form = form.text(name.clone(), value.as_str().unwrap().to_owned());
     }
     let path = format!("/cleanings/{cleaning_id}/photos");
     ApiResponse::from_request(api.build_request(Method::POST, &path).multipart(form)).await

@@ -1,4 +1,22 @@
+mod booking_feed;
+mod checklist_edits;
+mod cleaner_access;
+mod detail;
 mod finish;
+mod fixture;
 mod helpers;
+mod late_work;
+mod notes;
+mod photo_content;
+mod photo_removal;
+mod reminders;
+mod ticks;
+mod todo_carry_over;
+mod todo_edits;
+mod todo_fixture;
+mod todo_recurrence;
+mod todo_recurrence_property;
+mod upload_validation;
+mod uploads;
 
 pub use helpers::{finish_cleaning, upload_photo};
