@@ -8,7 +8,7 @@ use image::{
 const THUMBNAIL_EDGE_PIXELS: u32 = 480;
 /// Keeps a review of 20 photos, with its JSON, under 400 KB.
 const MAX_THUMBNAIL_BYTES: usize = 19_000;
-const THUMBNAIL_QUALITIES: [u8; 6] = [70, 55, 40, 25, 15, 5];
+const THUMBNAIL_QUALITIES: [u8; 6] = [70, 50, 35, 20, 10, 2];
 
 /// Returns the width and height from the header, or `None` when `file` is not a JPEG.
 pub fn read_dimensions(file: &[u8]) -> Option<(u32, u32)> {

@@ -19,18 +19,32 @@ pub struct BookingFeed {
 
 impl BookingFeed {
     pub async fn connect(tenant: &Tenant) -> Self {
-        let feed = Self { server: MockServer::start().await, connection_id: Uuid::new_v4() };
+        let feed = Self {
+            server: MockServer::start().await,
+            connection_id: Uuid::new_v4(),
+        };
         feed.serve_bookings(&[]).await;
         let path = format!("/houses/{}/calendar-connections", tenant.house.id);
-        let request = json!({ "id": feed.connection_id, "kind": "ical", "feedUrl": feed.server.uri() });
-        tenant.owner.api.post(&path, &request).await.expect_success();
+        let request =
+            json!({ "id": feed.connection_id, "kind": "ical", "feedUrl": feed.server.uri() });
+        tenant
+            .owner
+            .api
+            .post(&path, &request)
+            .await
+            .expect_success();
         feed
     }
 
     pub async fn sync_bookings(&self, tenant: &Tenant, bookings: &[Booking]) {
         self.serve_bookings(bookings).await;
         let path = format!("/calendar-connections/{}/sync", self.connection_id);
-        let connection = tenant.owner.api.post(&path, &json!({})).await.expect_success();
+        let connection = tenant
+            .owner
+            .api
+            .post(&path, &json!({}))
+            .await
+            .expect_success();
         assert_eq!(connection["status"], "active");
     }
 
@@ -39,7 +53,10 @@ impl BookingFeed {
         let body = format!("BEGIN:VCALENDAR\nPRODID:-//Airbnb Inc//EN\n{events}END:VCALENDAR\n");
         self.server.reset().await;
         let response = ResponseTemplate::new(200).set_body_string(body);
-        Mock::given(method("GET")).respond_with(response).mount(&self.server).await;
+        Mock::given(method("GET"))
+            .respond_with(response)
+            .mount(&self.server)
+            .await;
     }
 }
 
@@ -47,7 +64,11 @@ fn format_event(booking: &Booking) -> String {
     format!(
         "BEGIN:VEVENT\nUID:{}\nDTSTART;VALUE=DATE:{}\nDTEND;VALUE=DATE:{}\nEND:VEVENT\n",
         booking.uid,
-        booking.checkout_date.yesterday().unwrap().strftime("%Y%m%d"),
+        booking
+            .checkout_date
+            .yesterday()
+            .unwrap()
+            .strftime("%Y%m%d"),
         booking.checkout_date.strftime("%Y%m%d"),
     )
 }

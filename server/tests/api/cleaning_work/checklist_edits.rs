@@ -7,7 +7,10 @@ use super::fixture::map_field;
 use crate::reports::CleaningFixture;
 
 async fn edit_areas(fixture: &CleaningFixture, edit: impl FnOnce(&mut Vec<Value>)) {
-    let mut areas = fixture.tenant.house.request["areas"].as_array().unwrap().clone();
+    let mut areas = fixture.tenant.house.request["areas"]
+        .as_array()
+        .unwrap()
+        .clone();
     edit(&mut areas);
     fixture.update_house(json!({ "areas": areas })).await;
 }
@@ -18,7 +21,10 @@ async fn add_porch(fixture: &CleaningFixture) {
 }
 
 async fn remove_kitchen(fixture: &CleaningFixture) {
-    edit_areas(fixture, |areas| areas.retain(|area| area["name"] != "Kitchen")).await;
+    edit_areas(fixture, |areas| {
+        areas.retain(|area| area["name"] != "Kitchen")
+    })
+    .await;
 }
 
 /// The Finish of a phone that fetches the cleaning now, and photographs the two original areas.
@@ -38,7 +44,10 @@ async fn finish_ignores_an_area_added_after_the_phone_fetched_the_checklist() {
 
     let detail = fixture.send_finish(request).await.expect_success();
 
-    assert_eq!(map_field(&detail["areas"], "name"), json!(["Kitchen", "Bedroom"]));
+    assert_eq!(
+        map_field(&detail["areas"], "name"),
+        json!(["Kitchen", "Bedroom"])
+    );
 }
 
 #[tokio::test]
@@ -57,9 +66,14 @@ async fn finish_does_not_require_an_archived_area() {
     let fixture = CleaningFixture::create().await;
     remove_kitchen(&fixture).await;
 
-    let response = fixture.send_finish(json!({ "photos": [fixture.build_photo("Bedroom", "after")] })).await;
+    let response = fixture
+        .send_finish(json!({ "photos": [fixture.build_photo("Bedroom", "after")] }))
+        .await;
 
-    assert_eq!(map_field(&response.expect_success()["areas"], "name"), json!(["Bedroom"]));
+    assert_eq!(
+        map_field(&response.expect_success()["areas"], "name"),
+        json!(["Bedroom"])
+    );
 }
 
 #[tokio::test]
@@ -67,11 +81,17 @@ async fn finished_cleaning_keeps_an_archived_area_that_has_a_photo() {
     let fixture = CleaningFixture::create().await;
     let request = build_finish_request(&fixture).await;
     remove_kitchen(&fixture).await;
-    fixture.send_photo(&request["photos"][0]).await.expect_success();
+    fixture
+        .send_photo(&request["photos"][0])
+        .await
+        .expect_success();
 
     let detail = fixture.send_finish(request).await.expect_success();
 
-    assert_eq!(map_field(&detail["areas"], "name"), json!(["Bedroom", "Kitchen"]));
+    assert_eq!(
+        map_field(&detail["areas"], "name"),
+        json!(["Bedroom", "Kitchen"])
+    );
 }
 
 #[tokio::test]
@@ -82,7 +102,10 @@ async fn owner_reads_the_tick_of_an_archived_item() {
     fixture.set_tick(true).await;
 
     let detail = fixture.get_owner_detail().await;
-    assert_eq!(map_field(&detail["areas"][1]["items"], "text"), json!(["Descale the kettle"]));
+    assert_eq!(
+        map_field(&detail["areas"][1]["items"], "text"),
+        json!(["Descale the kettle"])
+    );
 }
 
 #[tokio::test]
@@ -109,5 +132,8 @@ async fn edit_after_finish_does_not_change_the_cleaning() {
     })
     .await;
 
-    assert_eq!(fixture.get_owner_detail().await["areas"], finished_detail["areas"]);
+    assert_eq!(
+        fixture.get_owner_detail().await["areas"],
+        finished_detail["areas"]
+    );
 }

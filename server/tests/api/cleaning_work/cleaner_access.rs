@@ -10,7 +10,9 @@ const ENTRY_NOTES: &str = "Door code 4711";
 
 async fn create_house_with_entry_notes() -> CleaningFixture {
     let fixture = CleaningFixture::create().await;
-    fixture.update_house(json!({ "entryNotes": ENTRY_NOTES })).await;
+    fixture
+        .update_house(json!({ "entryNotes": ENTRY_NOTES }))
+        .await;
     fixture
 }
 
@@ -32,8 +34,15 @@ async fn cleaning_and_its_photos_return_404_to_other_users() {
     let unassigned_cleaner = fixture.tenant.owner.create_cleaner().await;
     let other_tenant = fixture.app.create_tenant().await;
 
-    for api in [unassigned_cleaner.api, other_tenant.owner.api, other_tenant.cleaner.api] {
-        for path in [fixture.build_path(""), format!("/photos/{photo_id}/content")] {
+    for api in [
+        unassigned_cleaner.api,
+        other_tenant.owner.api,
+        other_tenant.cleaner.api,
+    ] {
+        for path in [
+            fixture.build_path(""),
+            format!("/photos/{photo_id}/content"),
+        ] {
             api.get(&path).await.assert_error(404, "not_found");
         }
     }
@@ -145,9 +154,18 @@ async fn resolved_report_is_hidden_from_the_next_cleaner() {
     let mut fixture = CleaningFixture::create().await;
     let (report_id, photo_id) = fixture.create_report_with_photo().await;
     switch_to_new_cleaner(&mut fixture, "2031-03-05").await;
-    let (path, request) = (format!("/reports/{report_id}"), json!({ "status": "resolved" }));
+    let (path, request) = (
+        format!("/reports/{report_id}"),
+        json!({ "status": "resolved" }),
+    );
 
-    fixture.tenant.owner.api.patch(&path, &request).await.expect_success();
+    fixture
+        .tenant
+        .owner
+        .api
+        .patch(&path, &request)
+        .await
+        .expect_success();
 
     assert_eq!(fixture.get_cleaner_detail().await["openReports"], json!([]));
     assert_eq!(get_photo_status(&fixture, photo_id).await, 404);
@@ -176,7 +194,10 @@ async fn cleaner_reads_her_own_purchase_and_receipt() {
     let receipt_id = fixture.create_purchase_with_receipt().await;
 
     let detail = fixture.get_cleaner_detail().await;
-    assert_eq!(map_field(&detail["purchases"], "amountCents"), json!([1200]));
+    assert_eq!(
+        map_field(&detail["purchases"], "amountCents"),
+        json!([1200])
+    );
     assert_eq!(map_field(&detail["photos"], "id"), json!([receipt_id]));
     assert_eq!(get_photo_status(&fixture, receipt_id).await, 200);
 }

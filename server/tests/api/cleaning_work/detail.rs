@@ -17,7 +17,9 @@ use crate::{
 #[tokio::test]
 async fn detail_lists_the_supplies_and_those_that_are_needed() {
     let fixture = CleaningFixture::create().await;
-    fixture.update_house(json!({ "supplyItems": ["Coffee", "Sponges"] })).await;
+    fixture
+        .update_house(json!({ "supplyItems": ["Coffee", "Sponges"] }))
+        .await;
     fixture.flag_item("Coffee").await;
 
     let detail = fixture.get_cleaner_detail().await;
@@ -41,7 +43,10 @@ async fn own_report_and_photos_are_not_repeated_as_those_of_other_cleanings() {
 #[tokio::test]
 async fn only_the_owner_reads_the_reservation_that_produced_the_cleaning() {
     let mut fixture = CleaningFixture::create().await;
-    let booking = Booking { uid: 1, checkout_date: date(2031, 3, 8) };
+    let booking = Booking {
+        uid: 1,
+        checkout_date: date(2031, 3, 8),
+    };
     let feed = BookingFeed::connect(&fixture.tenant).await;
     feed.sync_bookings(&fixture.tenant, &[booking]).await;
     let path = format!("/houses/{}/cleanings", fixture.tenant.house.id);
@@ -73,10 +78,22 @@ async fn only_the_owner_reads_who_has_an_extra_fee_for_the_cleaning() {
         "cleaningId": fixture.cleaning_id,
     });
 
-    fixture.tenant.owner.api.post(&path, &request).await.expect_success();
+    fixture
+        .tenant
+        .owner
+        .api
+        .post(&path, &request)
+        .await
+        .expect_success();
 
-    assert_eq!(fixture.get_owner_detail().await["paidCleanerIds"], json!([cleaner_id]));
-    assert_eq!(fixture.get_cleaner_detail().await["paidCleanerIds"], json!([]));
+    assert_eq!(
+        fixture.get_owner_detail().await["paidCleanerIds"],
+        json!([cleaner_id])
+    );
+    assert_eq!(
+        fixture.get_cleaner_detail().await["paidCleanerIds"],
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -92,13 +109,28 @@ async fn default_texts_reach_the_cleaner_in_portuguese_without_a_translator() {
 #[tokio::test]
 async fn instructions_reach_the_cleaner_in_her_language() {
     let fixture = CleaningFixture::create_in(spawn_app_with_fake_translator().await).await;
-    fixture.update_house(json!({ "supplyItems": ["Firewood"] })).await;
-    fixture.send_reminder(json!({ "text": "Lock the shed" })).await.expect_success();
-    fixture.send_todo(json!({ "text": "Wash the rug" })).await.expect_success();
+    fixture
+        .update_house(json!({ "supplyItems": ["Firewood"] }))
+        .await;
+    fixture
+        .send_reminder(json!({ "text": "Lock the shed" }))
+        .await
+        .expect_success();
+    fixture
+        .send_todo(json!({ "text": "Wash the rug" }))
+        .await
+        .expect_success();
 
-    let translations = fixture.get_translations(&fixture.tenant.cleaner.api, &fixture.build_path("")).await;
+    let translations = fixture
+        .get_translations(&fixture.tenant.cleaner.api, &fixture.build_path(""))
+        .await;
 
-    for text in ["Descale the kettle", "Firewood", "Lock the shed", "Wash the rug"] {
+    for text in [
+        "Descale the kettle",
+        "Firewood",
+        "Lock the shed",
+        "Wash the rug",
+    ] {
         assert_eq!(translations[text], format!("[pt-BR] {text}"));
     }
 }
@@ -107,11 +139,15 @@ async fn instructions_reach_the_cleaner_in_her_language() {
 async fn cleaners_texts_reach_the_owner_in_their_language() {
     let fixture = CleaningFixture::create_in(spawn_app_with_fake_translator().await).await;
     fixture.send_notes("Tudo certo").await.expect_success();
-    fixture.create_report(json!({ "description": "Ralo entupido" })).await;
+    fixture
+        .create_report(json!({ "description": "Ralo entupido" }))
+        .await;
     fixture.create_purchase_with_receipt().await;
     fixture.flag_item("Lenha").await;
 
-    let translations = fixture.get_translations(&fixture.tenant.owner.api, &fixture.build_path("")).await;
+    let translations = fixture
+        .get_translations(&fixture.tenant.owner.api, &fixture.build_path(""))
+        .await;
 
     for text in ["Tudo certo", "Ralo entupido", "Rodo", "Lenha"] {
         assert_eq!(translations[text], format!("[en] {text}"));
@@ -122,9 +158,13 @@ async fn cleaners_texts_reach_the_owner_in_their_language() {
 async fn entry_notes_never_reach_the_translator() {
     let translator = Arc::new(FakeTranslator::default());
     let fixture = CleaningFixture::create_in(translator.spawn_app().await).await;
-    fixture.update_house(json!({ "entryNotes": "Door code 4711" })).await;
+    fixture
+        .update_house(json!({ "entryNotes": "Door code 4711" }))
+        .await;
 
-    fixture.get_translations(&fixture.tenant.cleaner.api, &fixture.build_path("")).await;
+    fixture
+        .get_translations(&fixture.tenant.cleaner.api, &fixture.build_path(""))
+        .await;
 
     let requested_texts = translator.list_requested_texts().join("\n");
     assert!(requested_texts.contains("Descale the kettle"));

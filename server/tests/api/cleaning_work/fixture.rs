@@ -31,7 +31,12 @@ impl CleaningFixture {
 
     pub async fn set_tick_at(&self, done: bool, occurred_at: &str) -> Value {
         let request = json!({ "done": done, "occurredAt": occurred_at });
-        self.tenant.cleaner.api.put(&self.build_tick_path(), &request).await.expect_success()
+        self.tenant
+            .cleaner
+            .api
+            .put(&self.build_tick_path(), &request)
+            .await
+            .expect_success()
     }
 
     pub async fn set_tick(&self, done: bool) -> Value {
@@ -40,7 +45,11 @@ impl CleaningFixture {
 
     pub async fn send_notes(&self, notes: &str) -> ApiResponse {
         let request = json!({ "notes": notes, "occurredAt": START_TIME });
-        self.tenant.cleaner.api.put(&self.build_path("/notes"), &request).await
+        self.tenant
+            .cleaner
+            .api
+            .put(&self.build_path("/notes"), &request)
+            .await
     }
 
     /// `{id, areaId, phase}`: an element of a Finish's `photos`, and the fields of its upload.
@@ -61,7 +70,12 @@ impl CleaningFixture {
     }
 
     pub async fn upload_kitchen_photo(&self, phase: &str) -> Uuid {
-        get_id(&self.send_photo(&self.build_photo("Kitchen", phase)).await.expect_success())
+        get_id(
+            &self
+                .send_photo(&self.build_photo("Kitchen", phase))
+                .await
+                .expect_success(),
+        )
     }
 
     /// Returns the ids of the report and of its stored photo.
@@ -85,7 +99,12 @@ impl CleaningFixture {
             "photoIds": [photo_id],
             "occurredAt": START_TIME,
         });
-        self.tenant.cleaner.api.post(&self.build_path("/purchases"), &request).await.expect_success();
+        self.tenant
+            .cleaner
+            .api
+            .post(&self.build_path("/purchases"), &request)
+            .await
+            .expect_success();
         photo_id
     }
 
@@ -96,7 +115,11 @@ impl CleaningFixture {
 
     pub async fn send_finish(&self, overrides: Value) -> ApiResponse {
         let request = merge_fields(json!({ "finishedAt": START_TIME, "photos": [] }), overrides);
-        self.tenant.cleaner.api.post(&self.build_path("/finish"), &request).await
+        self.tenant
+            .cleaner
+            .api
+            .post(&self.build_path("/finish"), &request)
+            .await
     }
 
     pub async fn finish_with_uploads(&self) -> Value {
@@ -108,7 +131,12 @@ impl CleaningFixture {
     }
 
     pub async fn get_cleaner_detail(&self) -> Value {
-        self.tenant.cleaner.api.get(&self.build_path("")).await.expect_success()
+        self.tenant
+            .cleaner
+            .api
+            .get(&self.build_path(""))
+            .await
+            .expect_success()
     }
 
     pub async fn get_owed_cents(&self) -> Value {
@@ -122,12 +150,21 @@ impl CleaningFixture {
         notifications
             .iter()
             .rev()
-            .map(|item| item["payload"].get("reason").unwrap_or(&item["event"]).clone())
+            .map(|item| {
+                item["payload"]
+                    .get("reason")
+                    .unwrap_or(&item["event"])
+                    .clone()
+            })
             .collect()
     }
 
     pub async fn list_stored_keys(&self) -> Vec<String> {
         let objects = self.app.state.photo_store.list(None);
-        objects.map_ok(|object| object.location.to_string()).try_collect().await.unwrap()
+        objects
+            .map_ok(|object| object.location.to_string())
+            .try_collect()
+            .await
+            .unwrap()
     }
 }

@@ -10,7 +10,10 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use crate::{reports::merge_fields, support::{ApiClient, ApiResponse, START_TIME, Tenant}};
+use crate::{
+    reports::merge_fields,
+    support::{ApiClient, ApiResponse, START_TIME, Tenant},
+};
 
 pub fn encode_jpeg(image: &RgbImage) -> Vec<u8> {
     let mut file = Vec::new();

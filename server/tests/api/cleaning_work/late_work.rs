@@ -64,7 +64,10 @@ async fn late_work_and_a_late_finish_each_alert_once() {
         fixture.send_finish(json!({})).await.expect_success();
     }
 
-    assert_eq!(fixture.list_owner_events().await, json!(["late_work", "late_finish"]));
+    assert_eq!(
+        fixture.list_owner_events().await,
+        json!(["late_work", "late_finish"])
+    );
 }
 
 #[tokio::test]
@@ -98,7 +101,10 @@ async fn late_finish_changes_no_status_and_counts_no_fee() {
 async fn owner_reads_who_finished_late_and_the_photos_still_expected() {
     let fixture = create_cancelled_cleaning().await;
 
-    fixture.send_finish(json!({ "photos": fixture.build_after_photos() })).await.expect_success();
+    fixture
+        .send_finish(json!({ "photos": fixture.build_after_photos() }))
+        .await
+        .expect_success();
 
     let detail = fixture.get_owner_detail().await;
     let expected = json!({
@@ -107,7 +113,10 @@ async fn owner_reads_who_finished_late_and_the_photos_still_expected() {
         "finishedAt": START_TIME,
     });
     assert_eq!(detail["lateWork"], json!([expected]));
-    assert_eq!(map_field(&detail["photos"], "storageKey"), json!([null, null]));
+    assert_eq!(
+        map_field(&detail["photos"], "storageKey"),
+        json!([null, null])
+    );
 }
 
 #[tokio::test]
@@ -115,11 +124,21 @@ async fn finish_after_the_new_cleaner_finished_is_late() {
     let fixture = CleaningFixture::create().await;
     let new_cleaner = fixture.reassign_cleaning().await;
     let request = json!({ "finishedAt": START_TIME, "photos": fixture.build_after_photos() });
-    new_cleaner.api.post(&fixture.build_path("/finish"), &request).await.expect_success();
+    new_cleaner
+        .api
+        .post(&fixture.build_path("/finish"), &request)
+        .await
+        .expect_success();
 
-    fixture.send_finish(json!({ "photos": fixture.build_after_photos() })).await.expect_success();
+    fixture
+        .send_finish(json!({ "photos": fixture.build_after_photos() }))
+        .await
+        .expect_success();
 
-    assert_eq!(fixture.list_owner_events().await, json!(["finished", "late_finish"]));
+    assert_eq!(
+        fixture.list_owner_events().await,
+        json!(["finished", "late_finish"])
+    );
     assert_eq!(fixture.get_owed_cents().await, 0);
 }
 
@@ -128,11 +147,18 @@ async fn late_tick_does_not_overwrite_the_new_cleaners_tick() {
     let fixture = CleaningFixture::create().await;
     let new_cleaner = fixture.reassign_cleaning().await;
     let request = json!({ "done": true, "occurredAt": START_TIME });
-    new_cleaner.api.put(&fixture.build_tick_path(), &request).await.expect_success();
+    new_cleaner
+        .api
+        .put(&fixture.build_tick_path(), &request)
+        .await
+        .expect_success();
 
     fixture.set_tick(false).await;
 
-    assert_eq!(fixture.get_owner_detail().await["areas"][0]["items"][0]["done"], true);
+    assert_eq!(
+        fixture.get_owner_detail().await["areas"][0]["items"][0]["done"],
+        true
+    );
 }
 
 #[tokio::test]

@@ -66,7 +66,10 @@ async fn owner_reads_the_notes_of_both_cleaners_after_a_reassignment() {
 
     let mut paragraphs: Vec<_> = detail["notes"].as_str().unwrap().split("\n\n").collect();
     paragraphs.sort();
-    assert_eq!(paragraphs, ["Ana Souza: A água voltou", "Ana Souza: Faltou água"]);
+    assert_eq!(
+        paragraphs,
+        ["Ana Souza: A água voltou", "Ana Souza: Faltou água"]
+    );
 }
 
 #[tokio::test]

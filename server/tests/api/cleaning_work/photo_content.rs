@@ -44,7 +44,10 @@ async fn content_is_cacheable_only_by_the_client() {
 
     let response = request_content(&fixture, &build_jpeg(8, 8), "").await;
 
-    assert_eq!(response.headers()["cache-control"], "private, max-age=31536000, immutable");
+    assert_eq!(
+        response.headers()["cache-control"],
+        "private, max-age=31536000, immutable"
+    );
 }
 
 #[tokio::test]
@@ -98,5 +101,9 @@ async fn thumbnail_is_stored_under_the_owner_id() {
     let stored_keys = fixture.list_stored_keys().await;
     let expected_prefix = format!("{}/", fixture.tenant.owner.id);
     assert_eq!(stored_keys.len(), 2);
-    assert!(stored_keys.iter().all(|key| key.starts_with(&expected_prefix)));
+    assert!(
+        stored_keys
+            .iter()
+            .all(|key| key.starts_with(&expected_prefix))
+    );
 }

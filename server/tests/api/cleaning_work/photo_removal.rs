@@ -13,7 +13,9 @@ async fn assert_no_photo_remains(fixture: &CleaningFixture) {
 async fn removal_deletes_the_photo_and_its_thumbnail() {
     let fixture = CleaningFixture::create().await;
     let photo_id = fixture.upload_kitchen_photo("after").await;
-    fixture.get_as_owner(&format!("/photos/{photo_id}/content?size=thumbnail")).await;
+    fixture
+        .get_as_owner(&format!("/photos/{photo_id}/content?size=thumbnail"))
+        .await;
 
     fixture.send_photo_removal(photo_id).await.expect_success();
 
@@ -35,7 +37,10 @@ async fn replayed_removal_succeeds() {
 async fn upload_that_arrives_after_its_removal_is_acknowledged_and_discarded() {
     let fixture = CleaningFixture::create().await;
     let photo = fixture.build_photo("Kitchen", "after");
-    fixture.send_photo_removal(get_id(&photo)).await.expect_success();
+    fixture
+        .send_photo_removal(get_id(&photo))
+        .await
+        .expect_success();
 
     let response = fixture.send_photo(&photo).await.expect_success();
 
@@ -47,7 +52,10 @@ async fn upload_that_arrives_after_its_removal_is_acknowledged_and_discarded() {
 async fn removed_photo_does_not_satisfy_the_finish_rule() {
     let fixture = CleaningFixture::create().await;
     let photos = fixture.build_after_photos();
-    fixture.send_photo_removal(get_id(&photos[0])).await.expect_success();
+    fixture
+        .send_photo_removal(get_id(&photos[0]))
+        .await
+        .expect_success();
 
     let response = fixture.send_finish(json!({ "photos": photos })).await;
 
@@ -71,7 +79,9 @@ async fn stored_photo_cannot_be_removed_after_finish() {
     let fixture = CleaningFixture::create().await;
     let detail = fixture.finish_with_uploads().await;
 
-    let response = fixture.send_photo_removal(get_id(&detail["photos"][0])).await;
+    let response = fixture
+        .send_photo_removal(get_id(&detail["photos"][0]))
+        .await;
 
     response.assert_error(409, "cleaning_finished");
 }
@@ -80,9 +90,15 @@ async fn stored_photo_cannot_be_removed_after_finish() {
 async fn expected_photo_can_be_discarded_after_finish() {
     let fixture = CleaningFixture::create().await;
     let photos = fixture.build_after_photos();
-    fixture.send_finish(json!({ "photos": photos })).await.expect_success();
+    fixture
+        .send_finish(json!({ "photos": photos }))
+        .await
+        .expect_success();
 
-    fixture.send_photo_removal(get_id(&photos[0])).await.expect_success();
+    fixture
+        .send_photo_removal(get_id(&photos[0]))
+        .await
+        .expect_success();
 
     let detail = fixture.get_owner_detail().await;
     assert_eq!(map_field(&detail["photos"], "id"), json!([photos[1]["id"]]));
@@ -91,7 +107,10 @@ async fn expected_photo_can_be_discarded_after_finish() {
 #[tokio::test]
 async fn photo_of_a_draft_report_can_be_removed_after_finish() {
     let fixture = CleaningFixture::create().await;
-    fixture.send_finish(json!({ "photos": fixture.build_after_photos() })).await.expect_success();
+    fixture
+        .send_finish(json!({ "photos": fixture.build_after_photos() }))
+        .await
+        .expect_success();
     let photo = json!({ "phase": "evidence", "reportId": Uuid::new_v4() });
     let photo_id = get_id(&fixture.send_photo(&photo).await.expect_success());
 

@@ -57,7 +57,10 @@ async fn late_tick_on_a_cancelled_cleaning_takes_the_todo_off_the_next_cleaning(
 
     fixture.send_todo_tick(&todo, true).await.expect_success();
 
-    assert_eq!(map_field(&fixture.get_owner_detail().await["todos"], "done"), json!([true]));
+    assert_eq!(
+        map_field(&fixture.get_owner_detail().await["todos"], "done"),
+        json!([true])
+    );
     assert!(fixture.list_planned_dates(&todo).await.is_empty());
 }
 
@@ -69,7 +72,10 @@ async fn late_tick_on_a_reassigned_cleaning_survives_replanning() {
 
     fixture.create_cleanings(&["2031-03-03"]).await;
 
-    assert_eq!(map_field(&fixture.get_owner_detail().await["todos"], "done"), json!([true]));
+    assert_eq!(
+        map_field(&fixture.get_owner_detail().await["todos"], "done"),
+        json!([true])
+    );
 }
 
 #[tokio::test]

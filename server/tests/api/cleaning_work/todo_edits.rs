@@ -12,11 +12,23 @@ fn build_todo_path(todo: &Value) -> String {
 
 async fn update_todo(fixture: &CleaningFixture, todo: &Value, overrides: Value) -> Value {
     let request = merge_fields(todo.clone(), overrides);
-    fixture.tenant.owner.api.put(&build_todo_path(todo), &request).await.expect_success()
+    fixture
+        .tenant
+        .owner
+        .api
+        .put(&build_todo_path(todo), &request)
+        .await
+        .expect_success()
 }
 
 async fn delete_todo(fixture: &CleaningFixture, todo: &Value) {
-    fixture.tenant.owner.api.delete(&build_todo_path(todo)).await.expect_success();
+    fixture
+        .tenant
+        .owner
+        .api
+        .delete(&build_todo_path(todo))
+        .await
+        .expect_success();
 }
 
 async fn list_cleaning_todo_texts(fixture: &CleaningFixture) -> Value {
@@ -31,7 +43,12 @@ async fn replayed_creation_returns_the_same_todo() {
     let response = fixture.send_todo(todo.clone()).await;
 
     assert_eq!(response.expect_success(), todo);
-    assert_eq!(fixture.list_as_owner(&fixture.build_house_path("/todos")).await, [todo]);
+    assert_eq!(
+        fixture
+            .list_as_owner(&fixture.build_house_path("/todos"))
+            .await,
+        [todo]
+    );
 }
 
 #[tokio::test]
@@ -77,7 +94,12 @@ async fn deletion_removes_the_todo_and_can_be_replayed() {
     delete_todo(&fixture, &todo).await;
     delete_todo(&fixture, &todo).await;
 
-    assert!(fixture.list_as_owner(&fixture.build_house_path("/todos")).await.is_empty());
+    assert!(
+        fixture
+            .list_as_owner(&fixture.build_house_path("/todos"))
+            .await
+            .is_empty()
+    );
     assert!(fixture.list_planned_dates(&todo).await.is_empty());
 }
 
@@ -88,9 +110,15 @@ async fn todos_of_a_cleaning_are_frozen_at_its_start() {
     fixture.set_tick(true).await;
 
     delete_todo(&fixture, &todo).await;
-    fixture.send_todo(json!({ "text": "Oil the gate" })).await.expect_success();
+    fixture
+        .send_todo(json!({ "text": "Oil the gate" }))
+        .await
+        .expect_success();
 
-    assert_eq!(list_cleaning_todo_texts(&fixture).await, json!(["Wash the rug"]));
+    assert_eq!(
+        list_cleaning_todo_texts(&fixture).await,
+        json!(["Wash the rug"])
+    );
 }
 
 #[tokio::test]
@@ -101,7 +129,10 @@ async fn finished_cleaning_keeps_the_text_of_an_edited_todo() {
 
     update_todo(&fixture, &todo, json!({ "text": "Replace the rug" })).await;
 
-    assert_eq!(list_cleaning_todo_texts(&fixture).await, json!(["Wash the rug"]));
+    assert_eq!(
+        list_cleaning_todo_texts(&fixture).await,
+        json!(["Wash the rug"])
+    );
 }
 
 #[tokio::test]
@@ -143,7 +174,9 @@ async fn text_has_1_to_4000_characters() {
     let fixture = CleaningFixture::create().await;
 
     for (length, expected_status) in [(0, 422), (1, 200), (4000, 200), (4001, 422)] {
-        let response = fixture.send_todo(json!({ "text": "ã".repeat(length) })).await;
+        let response = fixture
+            .send_todo(json!({ "text": "ã".repeat(length) }))
+            .await;
 
         assert_eq!(response.status, expected_status, "length {length}");
     }
@@ -168,7 +201,9 @@ async fn todos_return_404_to_another_owner() {
     let api = fixture.app.create_owner().await.api;
 
     api.get(&list_path).await.assert_error(404, "not_found");
-    api.post(&list_path, &todo).await.assert_error(404, "not_found");
+    api.post(&list_path, &todo)
+        .await
+        .assert_error(404, "not_found");
     api.put(&path, &todo).await.assert_error(404, "not_found");
     api.delete(&path).await.assert_error(404, "not_found");
 }

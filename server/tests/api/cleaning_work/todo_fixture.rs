@@ -14,8 +14,15 @@ impl CleaningFixture {
     }
 
     pub async fn send_reminder(&self, overrides: Value) -> ApiResponse {
-        let request = merge_fields(json!({ "id": Uuid::new_v4(), "text": "Lock up" }), overrides);
-        self.tenant.owner.api.post(&self.build_house_path("/reminders"), &request).await
+        let request = merge_fields(
+            json!({ "id": Uuid::new_v4(), "text": "Lock up" }),
+            overrides,
+        );
+        self.tenant
+            .owner
+            .api
+            .post(&self.build_house_path("/reminders"), &request)
+            .await
     }
 
     pub async fn send_todo(&self, overrides: Value) -> ApiResponse {
@@ -25,11 +32,17 @@ impl CleaningFixture {
             "recurrence": { "type": "once", "date": "2031-03-01" },
         });
         let path = self.build_house_path("/todos");
-        self.tenant.owner.api.post(&path, &merge_fields(defaults, overrides)).await
+        self.tenant
+            .owner
+            .api
+            .post(&path, &merge_fields(defaults, overrides))
+            .await
     }
 
     pub async fn create_todo(&self, recurrence: Value) -> Value {
-        self.send_todo(json!({ "recurrence": recurrence })).await.expect_success()
+        self.send_todo(json!({ "recurrence": recurrence }))
+            .await
+            .expect_success()
     }
 
     /// Creates a "once" to-do for today.
@@ -50,7 +63,9 @@ impl CleaningFixture {
     }
 
     pub async fn list_scheduled_cleanings(&self) -> Vec<Value> {
-        let mut cleanings = self.list_as_owner(&self.build_house_path("/cleanings?from=2031-01-01")).await;
+        let mut cleanings = self
+            .list_as_owner(&self.build_house_path("/cleanings?from=2031-01-01"))
+            .await;
         cleanings.retain(|cleaning| cleaning["status"] == "scheduled");
         cleanings
     }
@@ -59,7 +74,9 @@ impl CleaningFixture {
     pub async fn list_planned_dates(&self, todo: &Value) -> Vec<String> {
         let mut dates = Vec::new();
         for cleaning in self.list_scheduled_cleanings().await {
-            let detail = self.get_as_owner(&format!("/cleanings/{}", get_id(&cleaning))).await;
+            let detail = self
+                .get_as_owner(&format!("/cleanings/{}", get_id(&cleaning)))
+                .await;
             for instance in detail["todos"].as_array().unwrap() {
                 if instance["id"] == todo["id"] {
                     dates.push(detail["checkoutDate"].as_str().unwrap().to_owned());

@@ -6,17 +6,16 @@ use jiff::{
     civil::{Date, date},
 };
 use proptest::{
-    collection::vec,
-    prelude::*,
-    sample::Index,
-    strategy::ValueTree,
-    test_runner::TestRunner,
+    collection::vec, prelude::*, sample::Index, strategy::ValueTree, test_runner::TestRunner,
 };
 use serde_json::{Value, json};
 use virada_server::domain::todos::Recurrence;
 
 use super::booking_feed::{Booking, BookingFeed};
-use crate::{reports::CleaningFixture, support::{START_TIME, get_id}};
+use crate::{
+    reports::CleaningFixture,
+    support::{START_TIME, get_id},
+};
 
 const CASE_COUNT: usize = 30;
 const START_DATE: Date = date(2031, 3, 1);
@@ -40,7 +39,9 @@ fn generate_step() -> impl Strategy<Value = Step> {
 
 fn generate_recurrence() -> impl Strategy<Value = Recurrence> {
     prop_oneof![
-        (0..20).prop_map(|offset: i32| Recurrence::Once { date: START_DATE + offset.days() }),
+        (0..20).prop_map(|offset: i32| Recurrence::Once {
+            date: START_DATE + offset.days()
+        }),
         (1..4u32).prop_map(|n| Recurrence::EveryN { n }),
         (1..=7i8).prop_map(|weekday| Recurrence::Weekly { weekday }),
     ]
@@ -65,16 +66,24 @@ async fn finish_next_cleaning(
         return;
     };
     fixture.cleaning_id = get_id(cleaning);
-    fixture.app.clock.set_time(cleaning["checkoutAt"].as_str().unwrap());
+    fixture
+        .app
+        .clock
+        .set_time(cleaning["checkoutAt"].as_str().unwrap());
     history.today = parse_checkout_date(cleaning);
-    history.bookings.retain(|booking| booking.checkout_date > history.today);
+    history
+        .bookings
+        .retain(|booking| booking.checkout_date > history.today);
     history.finished_count_since_done += 1;
     if is_todo_done && cleaning["todoCount"] == 1 {
         fixture.send_todo_tick(todo, true).await.expect_success();
         history.last_done_on = Some(history.today);
         history.finished_count_since_done = 0;
     }
-    fixture.send_finish(json!({ "photos": fixture.build_after_photos() })).await.expect_success();
+    fixture
+        .send_finish(json!({ "photos": fixture.build_after_photos() }))
+        .await
+        .expect_success();
 }
 
 async fn run_steps(fixture: &mut CleaningFixture, todo: &Value, steps: &[Step]) -> History {
@@ -94,7 +103,8 @@ async fn run_steps(fixture: &mut CleaningFixture, todo: &Value, steps: &[Step]) 
                 history.bookings.push(Booking { uid, checkout_date });
             }
             Step::Move { index, days_ahead } => {
-                history.bookings[index.index(booking_count)].checkout_date = today + days_ahead.days();
+                history.bookings[index.index(booking_count)].checkout_date =
+                    today + days_ahead.days();
             }
             Step::Cancel { index } => {
                 history.bookings.remove(index.index(booking_count));
@@ -108,7 +118,11 @@ async fn run_steps(fixture: &mut CleaningFixture, todo: &Value, steps: &[Step]) 
     history
 }
 
-fn compute_expected_dates(recurrence: Recurrence, history: &History, dates: &[Date]) -> Vec<String> {
+fn compute_expected_dates(
+    recurrence: Recurrence,
+    history: &History,
+    dates: &[Date],
+) -> Vec<String> {
     let find_first_from = |due_date: Date| dates.iter().find(|date| **date >= due_date);
     let mut expected_dates: Vec<_> = match recurrence {
         Recurrence::Once { .. } if history.last_done_on.is_some() => Vec::new(),

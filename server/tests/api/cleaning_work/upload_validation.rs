@@ -13,7 +13,9 @@ use crate::{
 };
 
 async fn send_kitchen_file(fixture: &CleaningFixture, file: &[u8]) -> ApiResponse {
-    fixture.send_file(&fixture.build_photo("Kitchen", "after"), file).await
+    fixture
+        .send_file(&fixture.build_photo("Kitchen", "after"), file)
+        .await
 }
 
 fn build_padded_jpeg(byte_count: usize) -> Vec<u8> {
@@ -94,7 +96,11 @@ async fn each_edge_is_limited_to_8192_pixels() {
 #[tokio::test]
 async fn each_phase_requires_its_subject_id() {
     let fixture = CleaningFixture::create().await;
-    let cases = [("before", "areaId"), ("evidence", "reportId"), ("receipt", "purchaseId")];
+    let cases = [
+        ("before", "areaId"),
+        ("evidence", "reportId"),
+        ("receipt", "purchaseId"),
+    ];
 
     for (phase, expected_field) in cases {
         let response = fixture.send_photo(&json!({ "phase": phase })).await;
@@ -121,7 +127,9 @@ async fn report_of_another_cleaner_returns_404() {
     let report_id = fixture.create_report(json!({})).await;
     fixture.tenant.cleaner = fixture.reassign_cleaning().await;
 
-    let response = fixture.send_photo(&json!({ "phase": "evidence", "reportId": report_id })).await;
+    let response = fixture
+        .send_photo(&json!({ "phase": "evidence", "reportId": report_id }))
+        .await;
 
     response.assert_error(404, "not_found");
 }
@@ -141,7 +149,12 @@ async fn upload_from_an_unassigned_cleaner_returns_404_and_stores_nothing() {
 async fn body_that_is_not_multipart_returns_400() {
     let fixture = CleaningFixture::create().await;
 
-    let response = fixture.tenant.cleaner.api.post(&fixture.build_path("/photos"), &json!({})).await;
+    let response = fixture
+        .tenant
+        .cleaner
+        .api
+        .post(&fixture.build_path("/photos"), &json!({}))
+        .await;
 
     response.assert_error(400, "malformed_request");
 }
@@ -159,7 +172,10 @@ async fn interrupted_upload_is_a_transient_failure_and_stores_nothing() {
     );
     let mut connection = TcpStream::connect(address).await.unwrap();
 
-    connection.write_all(partial_request.as_bytes()).await.unwrap();
+    connection
+        .write_all(partial_request.as_bytes())
+        .await
+        .unwrap();
     connection.shutdown().await.unwrap();
 
     let mut response = String::new();

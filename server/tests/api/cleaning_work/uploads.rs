@@ -14,7 +14,10 @@ async fn assert_stored_once(fixture: &CleaningFixture, expected_file: &[u8]) {
     let stored_keys = fixture.list_stored_keys().await;
     let detail = fixture.get_owner_detail().await;
     assert_eq!(stored_keys.len(), 1);
-    assert_eq!(map_field(&detail["photos"], "storageKey"), json!(stored_keys));
+    assert_eq!(
+        map_field(&detail["photos"], "storageKey"),
+        json!(stored_keys)
+    );
     let path = fixture.app.photo_directory.path().join(&stored_keys[0]);
     assert_eq!(std::fs::read(path).unwrap(), expected_file);
 }
@@ -38,7 +41,10 @@ async fn owner_reads_the_metadata_of_an_uploaded_photo() {
         "storageKey": response["storageKey"],
     });
     let expected = merge_fields(photo, server_fields);
-    assert_eq!(fixture.get_owner_detail().await["photos"], json!([expected]));
+    assert_eq!(
+        fixture.get_owner_detail().await["photos"],
+        json!([expected])
+    );
 }
 
 #[tokio::test]
@@ -127,8 +133,15 @@ async fn id_of_another_cleaners_photo_returns_409_and_keeps_that_photo() {
 async fn queued_photo_uploads_under_a_new_link_after_a_401() {
     let mut fixture = CleaningFixture::create().await;
     let (photo, file) = (fixture.build_photo("Kitchen", "after"), build_jpeg(8, 8));
-    let new_session = fixture.tenant.owner.sign_in_cleaner(fixture.tenant.cleaner.id).await;
-    fixture.send_file(&photo, &file).await.assert_error(401, "unauthorized");
+    let new_session = fixture
+        .tenant
+        .owner
+        .sign_in_cleaner(fixture.tenant.cleaner.id)
+        .await;
+    fixture
+        .send_file(&photo, &file)
+        .await
+        .assert_error(401, "unauthorized");
     fixture.tenant.cleaner = new_session;
 
     fixture.send_file(&photo, &file).await.expect_success();
@@ -140,10 +153,16 @@ async fn queued_photo_uploads_under_a_new_link_after_a_401() {
 async fn photo_store_failure_returns_503_and_records_nothing() {
     let fixture = CleaningFixture::create().await;
     // A file at the path of the owner's directory makes every write fail.
-    let owner_directory = fixture.app.photo_directory.path().join(fixture.tenant.owner.id.to_string());
+    let owner_directory = fixture
+        .app
+        .photo_directory
+        .path()
+        .join(fixture.tenant.owner.id.to_string());
     std::fs::write(owner_directory, "").unwrap();
 
-    let response = fixture.send_photo(&fixture.build_photo("Kitchen", "after")).await;
+    let response = fixture
+        .send_photo(&fixture.build_photo("Kitchen", "after"))
+        .await;
 
     response.assert_error(503, "service_unavailable");
     assert_eq!(fixture.get_owner_detail().await["photos"], json!([]));
