@@ -31,7 +31,8 @@ enum Step {
 fn generate_step() -> impl Strategy<Value = Step> {
     prop_oneof![
         4 => (1..25).prop_map(|days_ahead| Step::Book { days_ahead }),
-        2 => (any::<Index>(), 1..25).prop_map(|(index, days_ahead)| Step::Move { index, days_ahead }),
+        2 => (any::<Index>(), 1..25)
+            .prop_map(|(index, days_ahead)| Step::Move { index, days_ahead }),
         1 => any::<Index>().prop_map(|index| Step::Cancel { index }),
         1 => any::<bool>().prop_map(|is_todo_done| Step::FinishNextCleaning { is_todo_done }),
     ]
