@@ -13,6 +13,12 @@ notifications.moved.title:
 notifications.moved.body:
   en: "%{house}: now on %{date}, from %{time}."
   pt-BR: "%{house}: mudou para %{date}, a partir das %{time}."
+notifications.checkin_moved.title:
+  en: "Check-in time changed"
+  pt-BR: "Mudou o horário de entrada"
+notifications.checkin_moved.body:
+  en: "%{house}, %{date}, still from %{time}."
+  pt-BR: "%{house}, %{date}, continua a partir das %{time}."
 notifications.cancelled.title:
   en: "Cleaning cancelled"
   pt-BR: "Limpeza cancelada"

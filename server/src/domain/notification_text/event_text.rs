@@ -17,7 +17,7 @@ pub fn render_notification(
     let renderer = PayloadRenderer::new(payload, created_at, language);
     let text_key = select_text_key(event, payload);
     let mut sentences = vec![renderer.render_template(&format!("notifications.{text_key}.body"))];
-    if event == Event::Moved {
+    if event == Event::Moved && has_checkout_changed(payload) {
         sentences.extend(renderer.describe_previous_checkout());
     }
     if is_cleaner_possibly_offline(payload.reason) {
@@ -32,10 +32,11 @@ pub fn render_notification(
     }
 }
 
-pub(super) fn select_text_key(event: Event, payload: &NotificationPayload) -> &'static str {
+fn select_text_key(event: Event, payload: &NotificationPayload) -> &'static str {
     match event {
         Event::Booked => "booked",
-        Event::Moved => "moved",
+        Event::Moved if has_checkout_changed(payload) => "moved",
+        Event::Moved => "checkin_moved",
         Event::Cancelled => "cancelled",
         Event::Reminder => "reminder",
         Event::SameDay => "same_day",
@@ -71,6 +72,10 @@ fn select_attention_key(reason: Reason, report_type: Option<ReportType>) -> &'st
         Reason::StartOverdue => "start_overdue",
         Reason::FinishOverdue => "finish_overdue",
     }
+}
+
+fn has_checkout_changed(payload: &NotificationPayload) -> bool {
+    payload.previous_checkout_at != payload.checkout_at
 }
 
 fn is_cleaner_possibly_offline(reason: Option<Reason>) -> bool {

@@ -1,6 +1,7 @@
+use heck::ToSnakeCase;
 use rust_i18n::t;
 
-use super::{NotificationText, event_text::select_text_key};
+use super::NotificationText;
 use crate::domain::{
     delivery::SCHEDULE_EVENTS, enums::NotificationEvent, language::Language,
     notifications::NotificationPayload,
@@ -13,15 +14,15 @@ pub fn render_summary(
     language: Language,
 ) -> NotificationText {
     let locale = language.as_tag();
-    let describe_count = |kind| {
+    let describe_count = |kind: NotificationEvent| {
         let count = events.iter().filter(|event| **event == kind).count();
         let plural_form = match count {
             0 => return None,
             1 => "one",
             _ => "other",
         };
-        let text_key = select_text_key(kind, payload);
-        let key = format!("notifications.summary.{text_key}_{plural_form}");
+        let event_name = format!("{kind:?}").to_snake_case();
+        let key = format!("notifications.summary.{event_name}_{plural_form}");
         Some(t!(&key, locale = locale, count = count).into_owned())
     };
     let counts: Vec<_> = SCHEDULE_EVENTS

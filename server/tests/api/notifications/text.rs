@@ -2,11 +2,12 @@ use serde::de::DeserializeOwned;
 use serde_json::{Value, json};
 use utoipa::PartialSchema;
 use virada_server::domain::{
+    delivery::SCHEDULE_EVENTS,
     enums::NotificationEvent::{
         self, Attention, Booked, Message, Moved, Payment, PurchaseReviewed,
     },
     language::Language::{self, English, Portuguese},
-    notification_text::{NotificationText, render_notification},
+    notification_text::{NotificationText, render_notification, render_summary},
     notifications::{AttentionReason, NotificationPayload},
 };
 
@@ -146,6 +147,22 @@ fn move_gives_the_new_and_the_previous_checkout() {
 }
 
 #[test]
+fn move_of_only_the_checkin_says_that_the_checkout_is_unchanged() {
+    let fields = json!({
+        "previousCheckoutAt": "2031-03-08T11:00:00-05:00",
+        "nextCheckinAt": "2031-03-08T14:00:00-05:00",
+    });
+
+    let text = render_text(Moved, &fields, English);
+
+    assert_eq!(text.title, "Check-in time changed");
+    assert_eq!(
+        text.body,
+        "Harbor Cottage, Saturday, March 8, still from 11:00 AM. The next guest arrives at 2:00 PM."
+    );
+}
+
+#[test]
 fn date_in_another_year_has_its_year() {
     let fields = json!({ "checkoutAt": "2032-01-04T00:30:00-05:00" });
 
@@ -179,4 +196,14 @@ fn template_syntax_in_user_text_is_not_expanded() {
     let body = render_text(Booked, &json!({ "houseName": "100%{time}" }), English).body;
 
     assert!(body.starts_with("100%{time}, Saturday"), "{body}");
+}
+
+#[test]
+fn summary_counts_every_kind_of_schedule_event() {
+    let text = render_summary(&SCHEDULE_EVENTS, &NotificationPayload::default(), English);
+
+    assert_eq!(
+        text.body,
+        "1 new cleaning, 1 cleaning moved, 1 cleaning cancelled, 1 cleaning is now same-day."
+    );
 }
