@@ -12,7 +12,7 @@ use super::{
     evening_reminders::create_evening_reminders, risk_alerts::raise_risk_alerts,
     translations::translate_pending_texts,
 };
-use crate::{domain::enums::DeliveryChannel, state::AppState};
+use crate::{domain::enums::DeliveryChannel, services::todos::carry_over_todos, state::AppState};
 use worker::Worker;
 
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -53,6 +53,11 @@ const WORKERS: &[Worker] = &[
         job_name: "cleanup",
         watched_table: None,
         run_job: |state| Box::pin(delete_expired_data(state)),
+    },
+    Worker {
+        job_name: "todo_carry_over",
+        watched_table: None,
+        run_job: |state| Box::pin(carry_over_todos(state)),
     },
 ];
 
