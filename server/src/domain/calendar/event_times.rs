@@ -1,11 +1,6 @@
 //! Converts `DTSTART`, `DTEND` and `DURATION` to a house-local period.
 
-use jiff::{
-    Span, Timestamp, ZonedDateTime,
-    civil::{Date, Time},
-    fmt::temporal::Pieces,
-    tz::TimeZone,
-};
+use jiff::{Span, Timestamp, ZonedDateTime, civil::Date, fmt::temporal::Pieces, tz::TimeZone};
 use windows_timezones::WindowsTimezone;
 
 use super::{
@@ -53,8 +48,12 @@ pub fn resolve_period(event: &IcalEvent, house_zone: &TimeZone) -> Option<Period
 }
 
 fn get_midnight_dates(start: &ZonedDateTime, end: &ZonedDateTime) -> Option<(Date, Date)> {
-    let is_midnight = start.time() == Time::midnight() && end.time() == Time::midnight();
-    is_midnight.then_some((start.date(), end.date()))
+    // Where a clock change skips midnight, the day starts at 01:00.
+    let is_midnight = |time: &ZonedDateTime| {
+        time.start_of_day()
+            .is_ok_and(|day_start| day_start == *time)
+    };
+    (is_midnight(start) && is_midnight(end)).then_some((start.date(), end.date()))
 }
 
 /// `name` is an IANA or a Windows zone name.

@@ -1,6 +1,7 @@
 //! Applies fetch responses to a house: to the state of its connections, and to its calendar.
 
 use jiff::Timestamp;
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{SyncTrigger, fetching::FetchResponse, planning};
@@ -42,31 +43,16 @@ pub async fn apply_responses(
     responses.retain(|response| is_latest_response(response, &stored_connections));
 
     if responses.iter().any(|response| response.result.is_ok()) {
-        let connections = &stored_connections;
-        let mut context =
-            planning::build_context(&house, &record_responses(connections, &responses, now), now)?;
-        let calendar = planning::load_calendar(&mut transaction, house_id, &context).await?;
-        if trigger == SyncTrigger::Schedule {
-            reject_unexpectedly_empty(&mut responses, connections, &calendar, &context);
-            // A connection whose feed was just rejected may be stale.
-            context = planning::build_context(
-                &house,
-                &record_responses(connections, &responses, now),
-                now,
-            )?;
-        }
-        let plan = plan_sync(&calendar, &list_feeds(&responses), &context);
-        planning::store_plan(
+        apply_feeds(
             &mut transaction,
             &house,
-            &plan,
-            &context,
+            &stored_connections,
+            &mut responses,
+            trigger,
+            now,
             &mut notifications,
         )
         .await?;
-        if !plan.cleaning_changes.is_empty() {
-            recompute_todo_instances(&mut transaction, &house, now).await?;
-        }
     }
 
     let connections = record_responses(&stored_connections, &responses, now);
@@ -78,6 +64,35 @@ pub async fn apply_responses(
     }
     insert_notifications(&mut transaction, &notifications).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Plans and stores the changes. The response of an unexpectedly empty feed becomes a failure.
+async fn apply_feeds(
+    transaction: &mut PgConnection,
+    house: &LockedHouse,
+    stored_connections: &[ConnectionState],
+    responses: &mut [FetchResponse],
+    trigger: SyncTrigger,
+    now: Timestamp,
+    notifications: &mut NotificationBatch,
+) -> AppResult<()> {
+    // Which connections are stale depends on which responses succeed.
+    let build_context = |responses: &[FetchResponse]| {
+        let connections = record_responses(stored_connections, responses, now);
+        planning::build_context(house, &connections, now)
+    };
+    let mut context = build_context(responses)?;
+    let calendar = planning::load_calendar(transaction, house.id, &context).await?;
+    if trigger == SyncTrigger::Schedule {
+        reject_unexpectedly_empty(responses, stored_connections, &calendar, &context);
+        context = build_context(responses)?;
+    }
+    let plan = plan_sync(&calendar, &list_feeds(responses), &context);
+    planning::store_plan(transaction, house, &plan, &context, notifications).await?;
+    if !plan.cleaning_changes.is_empty() {
+        recompute_todo_instances(transaction, house, now).await?;
+    }
+    Ok(())
 }
 
 /// False when the connection was removed, or a later fetch of it was applied.

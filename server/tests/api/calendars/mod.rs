@@ -1,1 +1,20 @@
-
+mod alerts;
+mod ambiguous_ranges;
+mod cases;
+mod classification;
+mod concurrency;
+mod connections;
+mod database_cost;
+mod empty_feeds;
+mod failing_feeds;
+mod feeds;
+mod fetching;
+mod fixture;
+mod moves;
+mod owner_changes;
+mod parsing;
+mod pms;
+mod properties;
+mod protection;
+mod scheduling;
+mod url_rules;
