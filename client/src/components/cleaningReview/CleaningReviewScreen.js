@@ -1,0 +1,34 @@
+import { useCleaning } from "../../hooks/cleanings";
+import ReportCard from "../reports/ReportCard";
+import QueryBoundary from "../shared/QueryBoundary";
+import Screen from "../shared/Screen";
+import ScrollContent from "../shared/ScrollContent";
+import CleaningSources from "./CleaningSources";
+import ReviewBanners from "./ReviewBanners";
+import ReviewDetails from "./ReviewDetails";
+import ReviewHeader from "./ReviewHeader";
+import ReviewSummaryCard from "./ReviewSummaryCard";
+
+const CleaningReviewScreen = ({ route }) => {
+  const query = useCleaning(route.params.cleaningId);
+  return (
+    <Screen>
+      <QueryBoundary query={query} skeleton={{ blockHeight: 100 }}>
+        {(cleaning) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <ReviewHeader cleaning={cleaning} />
+            <ReviewSummaryCard cleaning={cleaning} />
+            <ReviewBanners cleaning={cleaning} />
+            {cleaning.reports.map((report) => (
+              <ReportCard key={report.id} report={report} />
+            ))}
+            <ReviewDetails cleaning={cleaning} />
+            <CleaningSources cleaning={cleaning} />
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
+
+export default CleaningReviewScreen;

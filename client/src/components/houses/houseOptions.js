@@ -1,0 +1,2 @@
+export const buildHouseOptions = (houses) =>
+  houses.map(({ id, name }) => ({ value: id, label: name }));

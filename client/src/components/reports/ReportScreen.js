@@ -1,0 +1,26 @@
+import { useMarkRead } from "../../hooks/readState";
+import { useReport, useUpdateReport } from "../../hooks/reports";
+import QueryBoundary from "../shared/QueryBoundary";
+import Screen from "../shared/Screen";
+import ReportDetails from "./ReportDetails";
+
+const ReportScreen = ({
+  route: {
+    params: { reportId },
+  },
+}) => {
+  const query = useReport(reportId);
+  const updateReport = useUpdateReport(reportId);
+  useMarkRead(query.data?.readAt === null ? reportId : null, () => updateReport({ read: true }));
+  return (
+    <Screen>
+      <QueryBoundary query={query} skeleton={{ cardCount: 2, blockHeight: 120 }}>
+        {(report) => (
+          <ReportDetails report={report} onUpdate={updateReport} onRefresh={query.refetch} />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
+
+export default ReportScreen;

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import Banner from "../Banner";
+import Button from "../Button";
+
+/** The button of a `useFormSubmit` result, below the error of its last attempt. */
+const SubmitButton = ({
+  submission: { submitForm, isSubmitting, canRetry, errorMessage },
+  label,
+  ...buttonProps
+}) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      {errorMessage && (
+        <Banner role="alert" tone="danger" icon="alert-circle" message={errorMessage} />
+      )}
+      <Button
+        {...buttonProps}
+        label={canRetry ? t("common.retry") : label}
+        isPending={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+};
+
+export default SubmitButton;
