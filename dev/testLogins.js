@@ -1,0 +1,1 @@
+export const DEMO_OWNER = { email: "olivia@example.com", password: "virada-demo" };
