@@ -54,11 +54,4 @@ export const buildSampleFeeds = () =>
         { code: "HMT9B5C4WJ", checkin: 3, checkout: 6 },
       ]),
     ],
-    [
-      "pine-vrbo",
-      buildFeed([{ code: "V7731", checkin: 10, checkout: 14 }]).replace(
-        "Airbnb Inc",
-        "HomeAway.com, Inc.",
-      ),
-    ],
   ]);

@@ -19,11 +19,21 @@ const getWorkTime = (cleaning, minutes) => {
   return new Date(startTime + minutes * MINUTE_MS).toISOString();
 };
 
+const formatStampTime = (instant, timeZone) => {
+  const date = new Date(instant);
+  const timeOptions = {
+    timeZone,
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+    timeZoneName: "short",
+  };
+  return `${date.toLocaleDateString("en-CA", { timeZone })} ${date.toLocaleTimeString("en-US", timeOptions)}`;
+};
+
 export const uploadPhoto = async (cleaner, cleaning, { scene, minutes = 0, ...subject }) => {
   const takenAt = getWorkTime(cleaning, minutes);
-  const timeText = new Date(takenAt)
-    .toLocaleString("sv-SE", { timeZone: cleaning.timezone, timeZoneName: "short" })
-    .replace(/:\d\d /, " ");
+  const timeText = formatStampTime(takenAt, cleaning.timezone);
   const svg = drawScene(scene, {
     isUntidy: subject.phase === "before",
     stamp: { houseName: cleaning.houseName, timeText },

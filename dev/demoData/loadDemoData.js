@@ -1,7 +1,7 @@
 // The sentences here have translations in server/dev/src/demo_sentences.json.
 import { randomUUID } from "node:crypto";
 
-import { getRelativeDate } from "../sampleFeeds.js";
+import { buildFeed, getRelativeDate } from "../sampleFeeds.js";
 import {
   cleanAreas,
   createPurchase,
@@ -95,13 +95,16 @@ const loadInstructions = async ({ owner, harbor, dune }) => {
   await addInstruction(dune, "todos", "Wash the duvet", { type: "everyN", n: 1 });
 };
 
-const loadCalendars = async ({ owner, harbor, dune, pine }, { getFeedUrl }) => {
+const loadCalendars = async ({ owner, harbor, dune, pine }, { feeds, getFeedUrl }) => {
   for (const [name, house] of Object.entries({ harbor, dune, pine }))
     await connectCalendar(owner, house, getFeedUrl(name));
-  const vrboConnection = await connectCalendar(owner, pine, getFeedUrl("pine-vrbo"));
-  await owner.api.put(`/calendar-connections/${vrboConnection.id}`, {
-    feedUrl: getFeedUrl("expired"),
-  });
+
+  // This feed works once and then disappears, which leaves its connection in error.
+  const vrboFeed = buildFeed([{ code: "V7731", checkin: 10, checkout: 14 }]);
+  feeds.set(pine.id, vrboFeed.replace("Airbnb Inc", "HomeAway.com, Inc."));
+  const connection = await connectCalendar(owner, pine, getFeedUrl(pine.id));
+  feeds.delete(pine.id);
+  await owner.api.post(`/calendar-connections/${connection.id}/sync`);
 };
 
 const loadToday = async ({ owner, ana, marta, harbor, dune }) => {

@@ -24,16 +24,20 @@ const listSeriousViolations = async (page) => {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 };
 
-/** Returns a function that counts the page's unfinished photo downloads. */
-const trackPhotoRequests = (page) => {
-  const pendingRequests = new Set();
-  page.on(
-    "request",
-    (request) => request.url().includes("/content") && pendingRequests.add(request),
-  );
-  page.on("requestfinished", (request) => pendingRequests.delete(request));
-  page.on("requestfailed", (request) => pendingRequests.delete(request));
-  return () => pendingRequests.size;
+const IDLE_DURATION_MS = 400;
+
+/** Returns a function that tells whether photos and live updates have stopped loading. */
+const trackNetworkActivity = (page) => {
+  const pendingPhotos = new Set();
+  let lastActivityTime = Date.now();
+  const recordCompletion = (request) => {
+    pendingPhotos.delete(request);
+    lastActivityTime = Date.now();
+  };
+  page.on("request", (request) => request.url().includes("/content") && pendingPhotos.add(request));
+  page.on("requestfinished", recordCompletion);
+  page.on("requestfailed", recordCompletion);
+  return () => pendingPhotos.size === 0 && Date.now() - lastActivityTime > IDLE_DURATION_MS;
 };
 
 /**
@@ -47,7 +51,7 @@ export const test = base.extend({
     const language = locale === "pt-BR" ? "pt-BR" : "en";
     const t = await createTranslator(language);
     const page = await openPhone();
-    const countPhotoRequests = trackPhotoRequests(page);
+    const isNetworkIdle = trackNetworkActivity(page);
     let captureCount = 0;
 
     /** `scrollTo` is a text to bring into view first. */
@@ -65,7 +69,7 @@ export const test = base.extend({
       if (!screenshotDirectory)
         return expect.soft(await listSeriousViolations(page), name).toEqual([]);
 
-      await expect.poll(countPhotoRequests).toBe(0);
+      await expect.poll(isNetworkIdle, { intervals: [100] }).toBe(true);
       const fileName =
         `${testInfo.title} ${String(++captureCount).padStart(2, "0")} ${name}.png`.replaceAll(
           " ",

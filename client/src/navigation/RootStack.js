@@ -28,6 +28,8 @@ const RootStack = ({ role }) => {
   const getScreenOptions = ({ route, navigation }) => ({
     title: "",
     headerShown: !SCREENS_WITHOUT_HEADER.includes(route.name),
+    // A back gesture from anywhere would compete with panning a zoomed photo.
+    fullScreenGestureEnabled: route.name === "PhotoViewer" ? false : undefined,
     headerTitleAlign: "left",
     headerBackVisible: false,
     headerLeft: () => (

@@ -23,15 +23,19 @@ import ReplaceFeedSheet from "./ReplaceFeedSheet";
 
 const ConnectionCard = ({ connection }) => {
   const { t } = useTranslation();
-  const { formatElapsedTime } = useFormatter();
+  const { formatElapsedTime, formatDayAndTime } = useFormatter();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const syncConnection = useSyncConnection();
   const removeConnection = useRemoveConnection();
   useCurrentTime();
-  const { id, kind, providerName, status, lastSyncAt, lastError } = connection;
+  const { id, kind, providerName, status, lastSyncAt, lastError, retryAt } = connection;
   const hasError = status === "error";
 
+  const describeAdvice = () =>
+    retryAt
+      ? t("calendars.retryAt", { providerName, time: formatDayAndTime(retryAt) })
+      : t(`syncErrors.${lastError}.advice`, { providerName });
   const syncNow = async () => {
     const isError = (await syncConnection(id)).status === "error";
     showToast(t(isError ? "calendars.syncFailed" : "calendars.synced"), { isError });
@@ -81,7 +85,7 @@ const ConnectionCard = ({ connection }) => {
           tone="danger"
           icon="alert-circle"
           title={t(`syncErrors.${lastError}.title`)}
-          message={`${t(`syncErrors.${lastError}.advice`, { providerName })} ${t("calendars.unchanged")}`}
+          message={`${describeAdvice()} ${t("calendars.unchanged")}`}
         />
       ) : (
         <SummaryTable

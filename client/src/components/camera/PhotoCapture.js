@@ -33,6 +33,8 @@ const PhotoCapture = ({ cleaning, subject, onSubjectChange }) => {
   const cameraRef = useRef(null);
   const [cameraState, setCameraState] = useState("starting");
   const [isFlashOn, setIsFlashOn] = useState(false);
+  // The camera is unmounted while another screen covers it.
+  if (!isFocused && cameraState !== "starting") setCameraState("starting");
 
   const area = cleaning.areas.find(({ id }) => id === subject.areaId);
   const photos = listSubjectPhotos(cleaning, subject);

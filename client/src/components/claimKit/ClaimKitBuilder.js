@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormatter } from "../../hooks/formatter";
 import { useTranslateText } from "../../hooks/translations";
 import { toggleValue } from "../../utils/collections";
 import { getReportTitle } from "../../utils/reports";
@@ -27,6 +28,7 @@ import { useShareClaimKit } from "./useShareClaimKit";
 
 const ClaimKitBuilder = ({ kit, onRefresh }) => {
   const { t } = useTranslation();
+  const { formatShortDate, formatTime } = useFormatter();
   const translateText = useTranslateText();
   const describeArea = useDescribeArea();
   // The owner's changes to the preselection, so that a photo that arrives later is preselected too.
@@ -55,7 +57,10 @@ const ClaimKitBuilder = ({ kit, onRefresh }) => {
             role="checkbox"
             aria-checked={isSelected(photo)}
             photo={photo}
-            timeZone={report.timezone}
+            label={joinDetails(
+              formatShortDate(photo.takenAt, report.timezone),
+              formatTime(photo.takenAt, report.timezone),
+            )}
             corner={<Checkbox isChecked={isSelected(photo)} />}
             onPress={() => setToggledIds(toggleValue(toggledIds, photo.id))}
           />

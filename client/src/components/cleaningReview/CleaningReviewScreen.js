@@ -1,8 +1,11 @@
+import { useTranslation } from "react-i18next";
+
 import { useCleaning } from "../../hooks/cleanings";
 import ReportCard from "../reports/ReportCard";
 import QueryBoundary from "../shared/QueryBoundary";
 import Screen from "../shared/Screen";
 import ScrollContent from "../shared/ScrollContent";
+import StackHeader from "../shared/StackHeader";
 import CleaningSources from "./CleaningSources";
 import ReviewBanners from "./ReviewBanners";
 import ReviewDetails from "./ReviewDetails";
@@ -10,9 +13,11 @@ import ReviewHeader from "./ReviewHeader";
 import ReviewSummaryCard from "./ReviewSummaryCard";
 
 const CleaningReviewScreen = ({ route }) => {
+  const { t } = useTranslation();
   const query = useCleaning(route.params.cleaningId);
   return (
     <Screen>
+      {!query.data && <StackHeader title={t("cleanings.title")} />}
       <QueryBoundary query={query} skeleton={{ blockHeight: 100 }}>
         {(cleaning) => (
           <ScrollContent onRefresh={query.refetch}>

@@ -19,14 +19,16 @@ const AreaCard = ({ area, cleaningId, timeZone, isCurrent, actions }) => {
   const [isExpanded, setIsExpanded] = useState(null);
   if (isCurrent && isExpanded === null) setIsExpanded(true);
 
-  const isComplete = hasAfterPhoto(area);
+  const isPhotographed = hasAfterPhoto(area);
+  const isComplete = isPhotographed && area.items.every((item) => item.done);
+  const remainingWorkIcon = isPhotographed ? "list" : "camera";
   const hasBeforePhoto = area.photos.some((photo) => photo.phase === "before");
 
   return (
     <RowGroup role="group" aria-label={translateText(area.name)}>
       <AreaHeader
         area={area}
-        icon={isComplete ? "check-circle" : "camera"}
+        icon={isComplete ? "check-circle" : remainingWorkIcon}
         tone={isComplete ? "success" : "warning"}
         isExpanded={Boolean(isExpanded)}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -43,7 +45,7 @@ const AreaCard = ({ area, cleaningId, timeZone, isCurrent, actions }) => {
       {isExpanded && (
         <View style={styles.photos}>
           <PhotoGrid photos={area.photos} timeZone={timeZone} editableCleaningId={cleaningId}>
-            {!hasBeforePhoto && !isComplete && (
+            {!hasBeforePhoto && !isPhotographed && (
               <AddPhotoTile
                 isSecondary
                 label={t("run.beforePhoto")}
@@ -51,8 +53,8 @@ const AreaCard = ({ area, cleaningId, timeZone, isCurrent, actions }) => {
               />
             )}
             <AddPhotoTile
-              isSecondary={isComplete}
-              label={t(isComplete ? "photos.addAnother" : "run.afterPhoto")}
+              isSecondary={isPhotographed}
+              label={t(isPhotographed ? "photos.addAnother" : "run.afterPhoto")}
               onPress={() => actions.openCamera(area.id, "after")}
             />
           </PhotoGrid>

@@ -15,6 +15,7 @@ import EqualColumns from "../shared/EqualColumns";
 import Footer from "../shared/Footer";
 import QueryList from "../shared/QueryList";
 import SegmentedControl from "../shared/SegmentedControl";
+import OpenReports from "./OpenReports";
 
 const CleaningsTab = ({
   navigation,
@@ -31,6 +32,8 @@ const CleaningsTab = ({
     value,
     label: t(`houseDetail.${value}.label`),
   }));
+  const openReports =
+    period === "upcoming" && house?.openReportCount > 0 ? <OpenReports houseId={houseId} /> : null;
 
   return (
     <>
@@ -47,6 +50,7 @@ const CleaningsTab = ({
           key={period}
           query={queries[period]}
           isGrouped
+          header={openReports}
           renderItem={(cleaning) => (
             <CleaningRow
               cleaning={cleaning}
@@ -54,11 +58,14 @@ const CleaningsTab = ({
             />
           )}
           empty={
-            <EmptyState
-              icon="calendar"
-              title={t(`houseDetail.${period}.emptyTitle`)}
-              message={t(`houseDetail.${period}.emptyMessage`)}
-            />
+            <>
+              {openReports}
+              <EmptyState
+                icon="calendar"
+                title={t(`houseDetail.${period}.emptyTitle`)}
+                message={t(`houseDetail.${period}.emptyMessage`)}
+              />
+            </>
           }
         />
       </Column>

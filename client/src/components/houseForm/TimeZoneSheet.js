@@ -16,10 +16,19 @@ const buildOption = (zone) => ({
   detail: zone.replaceAll("_", " "),
 });
 
+/** `selectedZone`, then the zones of its continent, then the others. */
+const listZonesNear = (selectedZone) => {
+  const zones = listTimeZones();
+  const [continent] = selectedZone.split("/");
+  return [
+    ...new Set([selectedZone, ...zones.filter((zone) => zone.startsWith(continent)), ...zones]),
+  ];
+};
+
 const TimeZoneSheet = ({ title, value, onChange, onClose }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const [zones] = useState(() => [...new Set([value, ...listTimeZones()])]);
+  const [zones] = useState(() => listZonesNear(value));
   const searchTerm = normalizeForSearch(searchText).replace(/\s+/g, "_");
 
   const selectZone = (zone) => {

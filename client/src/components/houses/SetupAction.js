@@ -14,7 +14,7 @@ const SetupAction = ({ house, ...buttonProps }) => {
     return (
       <Button
         {...buttonProps}
-        variant="danger"
+        variant="tintedDanger"
         icon="alert-circle"
         label={t("calendars.fix")}
         onPress={openCalendars}

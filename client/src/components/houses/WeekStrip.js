@@ -63,7 +63,7 @@ const WeekStrip = ({ house: { today, occupiedNights, weekCleanings } }) => {
     nightCount: occupiedNights.slice(1).filter(Boolean).length,
   });
   return (
-    <Row role="img" aria-label={label} gap={0}>
+    <Row accessible role="img" aria-label={label} gap={0}>
       {DAY_INDEXES.map(renderDay)}
     </Row>
   );

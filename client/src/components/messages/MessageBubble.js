@@ -14,13 +14,13 @@ import Bubble from "./Bubble";
 
 /** The original above its translation, with the reader's language in the larger type. */
 const MessageBubble = ({
-  message: { senderRole, text, translatedText, translationStatus, createdAt, readAt },
+  message: { senderRole, text, lang, translatedText, translationStatus, createdAt, readAt },
 }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatTime } = useFormatter();
   const isOwn = useSession().role === senderRole;
   const [isOriginalShown, setIsOriginalShown] = useState(true);
-  const isReadInTranslation = !isOwn && Boolean(translatedText);
+  const isReadInTranslation = Boolean(translatedText) && lang !== i18n.language;
   const primaryProps = { variant: "body", color: isOwn ? colors.white : undefined };
   const secondaryProps = { variant: "detail", color: isOwn ? colors.primary[100] : undefined };
 

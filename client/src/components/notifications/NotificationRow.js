@@ -11,7 +11,6 @@ import { findNotificationRoute } from "../../utils/notificationRoutes";
 import AppText from "../shared/AppText";
 import Avatar from "../shared/Avatar";
 import ListRow from "../shared/ListRow";
-import TrailingColumn from "../shared/TrailingColumn";
 
 const EVENT_AVATARS = {
   booked: { icon: "calendar", tone: "primary" },
@@ -45,15 +44,16 @@ const NotificationRow = ({ notification }) => {
       leading={<Avatar {...EVENT_AVATARS[notification.event]} />}
       title={notification.title}
       subtitle={notification.body}
-      subtitleLineCount={4}
+      subtitleLineCount={6}
       isHighlighted={isUnread}
-      trailing={
-        <TrailingColumn>
+      trailing={false}
+      titleTrailing={
+        <>
           <AppText variant="caption">{formatListTime(notification.createdAt)}</AppText>
           {isUnread && (
             <View role="img" aria-label={t("notifications.unread")} style={styles.dot} />
           )}
-        </TrailingColumn>
+        </>
       }
       onPress={openSubject}
     />

@@ -10,7 +10,13 @@ const PhotoLabel = ({ label, icon, isError, style }) => (
   <Row gap={spacing.xs} style={[styles.label, isError && styles.error, style]}>
     {icon && <Icon name={icon} size={12} color={colors.white} />}
     {label && (
-      <AppText variant="badge" color={colors.white} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <AppText
+        variant="badge"
+        color={colors.white}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.text}
+      >
         {label}
       </AppText>
     )}
@@ -24,6 +30,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.photoOverlay,
   },
+  text: { flexShrink: 1 },
   error: { backgroundColor: colors.danger[700] },
 });
 

@@ -1,7 +1,7 @@
 import { useRecordId } from "../../hooks/appContext";
 import { useDraft } from "../../hooks/drafts";
 import { useEnqueueOperation } from "../../hooks/queue";
-import { isPhotoAccepted, listSubjectPhotos } from "../../utils/cleanings";
+import { findAreaName, isPhotoAccepted, listSubjectPhotos } from "../../utils/cleanings";
 
 /** The answers so far, kept across restarts until the report is queued or discarded. */
 export const useReportDraft = (cleaning) => {
@@ -20,7 +20,12 @@ export const useReportDraft = (cleaning) => {
     isStarted: Boolean(storedDraft),
     updateDraft: (changes) => setDraft({ ...draft, ...changes }),
     submitDraft: async (summary) => {
-      await enqueueOperation("report", { ...draft, summary, photoIds });
+      await enqueueOperation("report", {
+        ...draft,
+        area: findAreaName(cleaning, draft.areaId),
+        summary,
+        photoIds,
+      });
       setDraft(undefined);
     },
     discardDraft: async () => {

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useFormatMoney } from "../../hooks/formatter";
 import { useOpenScreen, useOwnerLabel } from "../../hooks/sessions";
 import { spacing, typography } from "../../styles/theme";
-import { joinDetails } from "../../utils/text";
+import { needsConfirmation } from "../../utils/cleanings";
 import CleaningStatusBadge from "../cleanings/CleaningStatusBadge";
 import SameDayBadge from "../cleanings/SameDayBadge";
 import TurnoverWindow from "../cleanings/TurnoverWindow";
@@ -15,6 +15,7 @@ import Button from "../shared/Button";
 import Card from "../shared/Card";
 import CardHeader from "../shared/CardHeader";
 import Row from "../shared/Row";
+import ConfirmationButtons from "./ConfirmationButtons";
 import TodoCountBadge from "./TodoCountBadge";
 
 const ACTION_KEYS = {
@@ -37,7 +38,7 @@ const DueCleaningCard = ({ cleaning }) => {
       <CardHeader
         title={cleaning.houseName}
         titleStyle={typography.heading}
-        subtitle={joinDetails(ownerLabel, cleaning.address)}
+        subtitle={[ownerLabel, cleaning.address].filter(Boolean).join("\n")}
         trailing={
           isFinished ? (
             <CleaningStatusBadge status="finished" />
@@ -56,6 +57,7 @@ const DueCleaningCard = ({ cleaning }) => {
           </AppText>
         </Row>
       )}
+      {(needsConfirmation(cleaning) || isDeclined) && <ConfirmationButtons cleaning={cleaning} />}
       <Button
         variant={isFinished ? "secondary" : "primary"}
         isCompact={isFinished}

@@ -6,7 +6,6 @@ import { useFormatter } from "../../hooks/formatter";
 import { useOpenScreen, useOwnerLabel } from "../../hooks/sessions";
 import { colors, spacing } from "../../styles/theme";
 import { needsConfirmation } from "../../utils/cleanings";
-import { joinDetails } from "../../utils/text";
 import SameDayBadge from "../cleanings/SameDayBadge";
 import Badge from "../shared/Badge";
 import Card from "../shared/Card";
@@ -53,7 +52,7 @@ const UpcomingCleaningCard = ({ cleaning }) => {
             />
           }
           title={cleaning.houseName}
-          subtitle={joinDetails(ownerLabel, describeWindow())}
+          subtitle={[ownerLabel, describeWindow()].filter(Boolean).join("\n")}
           trailing={
             isConfirmed ? (
               <View role="img" aria-label={t("cleanings.confirmations.confirmed")}>

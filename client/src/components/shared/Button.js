@@ -19,6 +19,11 @@ export const BUTTON_VARIANTS = {
     text: colors.primary[700],
   },
   danger: { background: colors.danger[700], text: colors.white },
+  tintedDanger: {
+    background: colors.danger[50],
+    border: colors.danger[200],
+    text: colors.danger[800],
+  },
   dark: { background: colors.neutral[800], text: colors.white },
   plain: { background: colors.transparent, text: colors.primary[700] },
   plainDanger: { background: colors.transparent, text: colors.danger[700] },

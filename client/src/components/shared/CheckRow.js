@@ -4,6 +4,7 @@ import { colors, sizes, spacing } from "../../styles/theme";
 import AppText from "./AppText";
 import Checkbox from "./Checkbox";
 import Column from "./Column";
+import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** The whole row is one touch target. Without `onChange` it is read-only. */
@@ -15,9 +16,16 @@ const CheckRow = ({ label, detail, isChecked, onChange, trailing, style }) => (
     onPress={() => onChange(!isChecked)}
     style={[styles.row, style]}
   >
-    <Checkbox isChecked={isChecked} />
+    {onChange ? (
+      <Checkbox isChecked={isChecked} />
+    ) : (
+      <Icon
+        name={isChecked ? "check" : "minus"}
+        color={isChecked ? colors.success[700] : undefined}
+      />
+    )}
     <Column isFlexible>
-      <AppText color={isChecked ? colors.neutral[500] : undefined}>{label}</AppText>
+      <AppText color={isChecked && onChange ? colors.neutral[500] : undefined}>{label}</AppText>
       {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
     </Column>
     {trailing}

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.lg,
   },
-  summary: { alignItems: "center" },
+  summary: { alignItems: "center", marginBottom: spacing.xs },
 });
 
 export default EmptyState;

@@ -8,7 +8,7 @@ import Touchable from "./Touchable";
 /** A single choice in a tab's dark header. `options` are `{value, label}`. */
 const FilterChips = ({ options, value, onChange, label }) => (
   <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-    <Row role="radiogroup" aria-label={label} gap={6} style={styles.row}>
+    <Row role="radiogroup" aria-label={label} gap={5} style={styles.row}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
   chip: {
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.neutral[700],

@@ -4,13 +4,18 @@ import { colors, spacing } from "../../styles/theme";
 import AppText from "./AppText";
 import Column from "./Column";
 import Icon from "./Icon";
+import Row from "./Row";
 import Touchable from "./Touchable";
 
-/** `leading` and `trailing` are elements. A pressable row without `trailing` shows a chevron. */
+/**
+ * `leading`, `trailing` and `titleTrailing` (on the title's line) are elements. A pressable row
+ * without `trailing` shows a chevron.
+ */
 const ListRow = ({
   leading,
   title,
   titleStyle,
+  titleTrailing,
   subtitle,
   subtitleLineCount,
   trailing,
@@ -28,9 +33,12 @@ const ListRow = ({
     >
       {leading}
       <Column isFlexible>
-        <AppText variant="strong" numberOfLines={3} style={titleStyle}>
-          {title}
-        </AppText>
+        <Row gap={6}>
+          <AppText variant="strong" numberOfLines={4} style={[styles.title, titleStyle]}>
+            {title}
+          </AppText>
+          {titleTrailing}
+        </Row>
         {Boolean(subtitle) && (
           <AppText variant="detail" numberOfLines={subtitleLineCount}>
             {subtitle}
@@ -51,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  title: { flex: 1 },
   highlighted: { backgroundColor: colors.primary[50] },
 });
 

@@ -4,6 +4,7 @@ import { colors } from "../../styles/theme";
 
 const ProgressBar = ({ value, total, label }) => (
   <View
+    accessible
     role="progressbar"
     aria-label={label}
     aria-valuemin={0}

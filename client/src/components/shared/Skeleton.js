@@ -20,6 +20,7 @@ const Skeleton = ({ cardCount = 3, blockHeight = 0 }) => {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t("common.loading")}
       style={[styles.container, !isMotionReduced && PULSE]}

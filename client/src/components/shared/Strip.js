@@ -20,7 +20,7 @@ const Strip = ({ tone, icon, message, onPress, onDismiss }) => {
         <AppText variant="detail" color={color} style={styles.message}>
           {message}
         </AppText>
-        {onPress && !onDismiss && <Icon name="chevron-right" size={16} color={color} />}
+        {onPress && <Icon name="chevron-right" size={16} color={color} />}
       </Container>
       {onDismiss && (
         <IconButton

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
@@ -9,6 +9,7 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Row from "./Row";
 import TextLink from "./TextLink";
+import { useAnnouncement } from "./useAnnouncement";
 
 const TOAST_DURATION_MS = 3_000;
 const ACTION_TOAST_DURATION_MS = 7_000;
@@ -19,10 +20,12 @@ const ToastHost = () => {
   const { toastStore } = useAppContext();
   const toast = useStore(toastStore, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    // The keyboard would hide the toast.
+    if (toast.isError) Keyboard.dismiss();
     const durationMs = toast.action || toast.isError ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => toastStore.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);

@@ -18,6 +18,8 @@ const Input = ({ label, hasError, trailing, multiline, onBlur, ...inputProps }) 
       <TextInput
         aria-label={label}
         multiline={multiline}
+        // iOS does not lift a multiline input above the keyboard if it scrolls by itself.
+        scrollEnabled={!multiline}
         placeholderTextColor={colors.neutral[500]}
         maxFontSizeMultiplier={1.6}
         onFocus={() => setIsFocused(true)}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "../Banner";
 import Button from "../Button";
+import { useAnnouncement } from "../useAnnouncement";
 
 /** The button of a `useFormSubmit` result, below the error of its last attempt. */
 const SubmitButton = ({
@@ -10,6 +11,7 @@ const SubmitButton = ({
   ...buttonProps
 }) => {
   const { t } = useTranslation();
+  useAnnouncement(errorMessage);
   return (
     <>
       {errorMessage && (

@@ -25,5 +25,5 @@ export const inputStyles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: "top" },
+  multiline: { minHeight: 96, textAlignVertical: "top" },
 });

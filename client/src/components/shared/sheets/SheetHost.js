@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { useAppContext } from "../../../hooks/appContext";
 import { useSessions } from "../../../hooks/sessions";
 import { SheetContext } from "../../../hooks/sheets";
 import { removeById } from "../../../utils/collections";
@@ -12,23 +13,30 @@ import SessionProvider from "../SessionProvider";
  * cannot present one modal while it dismisses another.
  */
 const SheetHost = ({ children }) => {
+  const { toastStore } = useAppContext();
   const sessions = useSessions();
   const [sheets, setSheets] = useState([]);
   const nextIdRef = useRef(0);
 
-  const pushSheet = useCallback((sheet) => {
-    Keyboard.dismiss();
-    const id = nextIdRef.current++;
-    setSheets((openSheets) => [...openSheets, { ...sheet, id }]);
-  }, []);
+  const pushSheet = useCallback(
+    (sheet) => {
+      // Both would cover the sheet.
+      Keyboard.dismiss();
+      toastStore.setState({ toast: null });
+      const id = nextIdRef.current++;
+      setSheets((openSheets) => [...openSheets, { ...sheet, id }]);
+    },
+    [toastStore],
+  );
 
   const hasLiveSession = ({ sessionId }) =>
     !sessionId || sessions.some(({ id }) => id === sessionId);
   if (!sheets.every(hasLiveSession)) setSheets(sheets.filter(hasLiveSession));
 
+  // Without `collapsable`, a change of `aria-hidden` would reparent the native views inside.
   return (
     <SheetContext value={pushSheet}>
-      <Column isFlexible aria-hidden={sheets.length > 0}>
+      <Column isFlexible collapsable={false} aria-hidden={sheets.length > 0}>
         {children}
       </Column>
       {sheets.map(({ id, Component, props, sessionId }, index) => {
@@ -39,7 +47,12 @@ const SheetHost = ({ children }) => {
           />
         );
         return (
-          <View key={id} aria-hidden={index < sheets.length - 1} style={StyleSheet.absoluteFill}>
+          <View
+            key={id}
+            collapsable={false}
+            aria-hidden={index < sheets.length - 1}
+            style={StyleSheet.absoluteFill}
+          >
             {sessionId ? <SessionProvider sessionId={sessionId}>{sheet}</SessionProvider> : sheet}
           </View>
         );
