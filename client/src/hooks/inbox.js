@@ -6,10 +6,13 @@ import { useNotifications } from "./notifications";
 import { useReports } from "./reports";
 
 export const INBOX_FILTERS = {
-  // A report's alert would repeat the report's own row.
   all: {
     kinds: ["thread", "report", "alert"],
-    matchesRecord: (record) => !record.payload?.reportId,
+    // Read alerts would bury the other rows, and a report's alert would repeat the report's row.
+    matchesRecord: (record, kind) =>
+      kind !== "alert" || !(record.readAt || record.payload.reportId),
+    // Searching for older unread alerts would download the whole history of read ones.
+    unpagedKind: "alert",
   },
   messages: { kinds: ["thread"], matchesRecord: () => true },
   damage: { kinds: ["report"], matchesRecord: (report) => report.type === "damage" },
@@ -31,24 +34,25 @@ const buildRow = (kind, record) => {
 /** Threads, reports and alerts as one paged query. Changing the filter needs no request. */
 export const useInbox = (filterName) => {
   const queriesByKind = { thread: useThreads(), report: useReports(), alert: useNotifications() };
-  const { kinds, matchesRecord } = INBOX_FILTERS[filterName];
+  const { kinds, matchesRecord, unpagedKind } = INBOX_FILTERS[filterName];
   const queries = kinds.map((kind) => queriesByKind[kind]);
+  const hasNextPage = (kind) => kind !== unpagedKind && queriesByKind[kind].hasNextPage;
 
   const buildData = () => {
     const sources = kinds.map((kind) => ({
       rows: queriesByKind[kind].data.items.map((record) => buildRow(kind, record)),
-      hasNextPage: queriesByKind[kind].hasNextPage,
+      hasNextPage: hasNextPage(kind),
     }));
     // A message event is listed as its thread.
     const items = mergeByTime(sources).filter(
-      ({ record }) => record.event !== "message" && matchesRecord(record),
+      ({ record, kind }) => record.event !== "message" && matchesRecord(record, kind),
     );
     return { items, translations: queriesByKind.report.data?.translations };
   };
 
   const data = queries.every((query) => query.data) ? buildData() : undefined;
   const error = queries.find((query) => query.error)?.error;
-  const pagedQueries = queries.filter((query) => query.hasNextPage);
+  const pagedQueries = kinds.filter(hasNextPage).map((kind) => queriesByKind[kind]);
   const isFetching = pagedQueries.some((query) => query.isFetching);
   const fetchNextPage = () => pagedQueries.forEach((query) => query.fetchNextPage());
 

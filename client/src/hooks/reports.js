@@ -1,7 +1,8 @@
 import { usePagedQuery, useSessionMutation, useSessionQuery } from "./sessionQueries";
 
-export const useReports = () =>
-  usePagedQuery(["reports"], (api, cursor) => api.reports.listReports(cursor));
+/** Without `houseId`, those of every house. */
+export const useReports = (houseId) =>
+  usePagedQuery(["reports", houseId], (api, cursor) => api.reports.listReports(houseId, cursor));
 
 export const useReport = (id) =>
   useSessionQuery(["report", id], (api) => api.reports.getReport(id));

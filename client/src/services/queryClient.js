@@ -38,7 +38,7 @@ const RESOURCES_BY_QUERY_NAME = {
   ],
   ledger: [...LEDGER_RESOURCES, "translations"],
   messages: ["messages"],
-  notifications: ["notifications"],
+  notifications: ["notifications", "translations"],
   pastCleanings: CLEANING_LIST_RESOURCES,
   pendingPurchases: ["purchases", "photos", "translations"],
   pmsListings: [],
@@ -52,7 +52,7 @@ const RESOURCES_BY_QUERY_NAME = {
   schedule: CLEANING_RESOURCES,
   supplyFlags: ["supply_flags", "houses", "translations"],
   threads: ["messages", "cleaners"],
-  todos: ["todos", "todo_instances"],
+  todos: ["todos", "todo_instances", "cleanings"],
   unreadCounts: ["messages", "reports", "notifications"],
 };
 

@@ -2,7 +2,7 @@
 
 export const createReportsApi = (http) => ({
   /** @returns {Promise<{items: Report[], nextCursor: string | null}>} */
-  listReports: (cursor) => http.get("/reports", { cursor }),
+  listReports: (houseId, cursor) => http.get("/reports", { houseId, cursor }),
   /** @returns {Promise<Report>} */
   getReport: (id) => http.get(`/reports/${id}`),
   /** @returns {Promise<Report>} */
