@@ -30,11 +30,14 @@ export const useSavePhoto = (cleaning) => {
     } catch (error) {
       reportError(error);
     }
-    await enqueuePhoto(uris.pop(), {
-      ...subject,
-      takenAt,
-      stampText: joinDetails(houseName, timeText),
-    });
-    await Promise.all(uris.map(photoFiles.deleteTemporaryFile));
+    try {
+      await enqueuePhoto(uris.pop(), {
+        ...subject,
+        takenAt,
+        stampText: joinDetails(houseName, timeText),
+      });
+    } finally {
+      await Promise.all(uris.map(photoFiles.deleteTemporaryFile)).catch(reportError);
+    }
   };
 };

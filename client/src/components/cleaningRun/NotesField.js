@@ -9,7 +9,7 @@ import Input from "../shared/forms/Input";
 
 const SAVE_DELAY_MS = 800;
 
-/** Queues the notes after a pause in typing, and when the field is removed. */
+/** Queues the notes after a pause in typing, and when the cleaner leaves the screen or the app. */
 const NotesField = ({ cleaning }) => {
   const { t } = useTranslation();
   const runAction = useRunAction();
@@ -26,7 +26,13 @@ const NotesField = ({ cleaning }) => {
     const timer = setTimeout(() => saveNotes(), SAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [typedNotes]);
-  useEffect(() => () => saveNotes(), []);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => saveNotes());
+    return () => {
+      subscription.remove();
+      saveNotes();
+    };
+  }, []);
 
   return (
     <Field label={t("run.notes")}>
