@@ -37,13 +37,15 @@ const FinishedCleaning = ({ cleaning }) => {
             <Button
               variant="secondary"
               isCompact
-              label={t("reportHelper.title")}
+              icon="alert-triangle"
+              label={t("run.problem")}
               onPress={() => openScreen("ReportHelper", params)}
             />
             <Button
               variant="secondary"
               isCompact
-              label={t("supplies.lowTitle")}
+              icon="package"
+              label={t("run.supplies")}
               onPress={() => openScreen("LowSupplies", params)}
             />
           </EqualColumns>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
 
 import { useRunAction } from "../../hooks/feedback";
 import { useEnqueueOperation } from "../../hooks/queue";
