@@ -99,8 +99,11 @@ export const test = base.extend({
       await tapKey("auth.signIn");
       await expect(page.getByRole("tablist")).toBeVisible();
     };
-    const openLink = ({ linkToken }) =>
-      page.goto(`${process.env.APP_URL}/join?${captureCount}#${linkToken}`);
+    const openLink = async ({ linkToken }) => {
+      // A URL that differs only in its fragment would not start the app again.
+      await page.goto("about:blank");
+      await page.goto(`${process.env.APP_URL}/join#${linkToken}`);
+    };
 
     /** Captures the sheet that is open, and closes it. */
     const captureSheet = async (name) => {
