@@ -14,7 +14,8 @@ export const createNotifications = () => {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
