@@ -23,7 +23,7 @@ export default defineConfig([
   expoConfig,
   { rules: { "import/no-restricted-paths": ["error", { zones: layerZones }] } },
   {
-    files: ["*.js", "{bench,dev,e2e,scripts}/**", "client/*.js"],
+    files: ["*.js", "{bench,dev,e2e,scripts}/**", "client/*.js", "client/config/**"],
     languageOptions: { globals: globals.node },
   },
   {

@@ -12,17 +12,20 @@ import { createBrowserServices } from "./standIns/createBrowserServices.js";
 
 const crashReporter = { recordError: console.error, setRole: () => {} };
 
-const createServices = async () => {
-  if (Platform.OS === "web") return createBrowserServices(crashReporter);
+const createPhoneServices = async () => {
   // A phone reaches the API on the computer that serves its bundle.
   const [hostname] = Constants.expoConfig.hostUri.split(":");
-  return createDeviceServices({
+  const services = createDeviceServices({
     apiUrl: `http://${hostname}:${DEV_PORTS.api}/api/v1`,
     crashReporter,
   });
+  // Android issues no token without Firebase, and the fake push gateway accepts any.
+  const getPushToken = async () => ({ token: `development-${Platform.OS}`, platform: Platform.OS });
+  return { ...services, notifications: { ...services.notifications, getPushToken } };
 };
 
-const servicesPromise = createServices();
+const servicesPromise =
+  Platform.OS === "web" ? createBrowserServices(crashReporter) : createPhoneServices();
 
 const Root = () => <App services={use(servicesPromise)} />;
 
