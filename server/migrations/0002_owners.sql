@@ -36,7 +36,9 @@ CREATE TABLE attempt_counters (
     PRIMARY KEY (email_hash, action)
 );
 
--- Deleted accounts whose files are still in the photo store. A row is deleted after the files.
+-- Deleted accounts that may still have files in the photo store. A row is deleted after the files.
 CREATE TABLE pending_file_deletions (
-    deleted_owner_id uuid PRIMARY KEY
+    deleted_owner_id uuid PRIMARY KEY,
+    -- An upload that began before the deletion can write its file until this instant.
+    repeat_until timestamptz NOT NULL
 );

@@ -23,7 +23,8 @@ CREATE TABLE cleanings (
     date_changed boolean NOT NULL DEFAULT false,
     started_at timestamptz,
     finished_at timestamptz,
-    notes text NOT NULL DEFAULT '',
+    -- The server's time of the Finish. started_at and finished_at are the phone's.
+    finish_received_at timestamptz,
     -- NULL until Finish freezes the house's fee.
     fee_cents bigint,
     created_at timestamptz NOT NULL,
@@ -40,6 +41,9 @@ CREATE INDEX ON cleanings (checkout_at) WHERE status IN ('scheduled', 'in_progre
 -- These cleanings are listed whatever their date.
 CREATE INDEX ON cleanings (owner_id, house_id)
 WHERE status = 'in_progress' OR (status = 'scheduled' AND confirmation_status = 'declined');
+-- A cleaner's current cleanings: scheduled, in progress or finished today.
+CREATE INDEX ON cleanings (house_id, cleaner_id) WHERE status IN ('scheduled', 'in_progress');
+CREATE INDEX ON cleanings (cleaner_id, finish_received_at) WHERE finish_received_at IS NOT NULL;
 
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON cleanings
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');

@@ -1,10 +1,3 @@
--- The server's time of the Finish. finished_at is the phone's.
-ALTER TABLE cleanings ADD COLUMN finish_received_at timestamptz;
-
--- A cleaner's current cleanings: scheduled, in progress or finished today.
-CREATE INDEX ON cleanings (house_id, cleaner_id) WHERE status IN ('scheduled', 'in_progress');
-CREATE INDEX ON cleanings (cleaner_id, finish_received_at) WHERE finish_received_at IS NOT NULL;
-
 CREATE TABLE checklist_ticks (
     cleaning_id uuid NOT NULL REFERENCES cleanings ON DELETE CASCADE,
     item_id uuid NOT NULL,

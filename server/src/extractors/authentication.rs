@@ -25,6 +25,18 @@ pub struct AuthenticatedCleaner {
     pub id: Uuid,
     pub owner_id: Uuid,
     pub language: Language,
+    session_id: Uuid,
+}
+
+impl AuthenticatedCleaner {
+    pub fn to_session(&self) -> Session {
+        Session {
+            id: self.session_id,
+            owner_id: self.owner_id,
+            cleaner_id: Some(self.id),
+            language: self.language,
+        }
+    }
 }
 
 /// The caller of a `/cleaners/{id}/...` route for both roles: that cleaner herself, or an owner.
@@ -77,6 +89,7 @@ impl FromRequestParts<AppState> for AuthenticatedCleaner {
             id,
             owner_id: session.owner_id,
             language: session.language,
+            session_id: session.id,
         })
     }
 }

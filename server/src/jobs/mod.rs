@@ -6,4 +6,5 @@ pub mod delivery;
 pub mod evening_reminders;
 pub mod risk_alerts;
 pub mod scheduler;
+pub mod todo_carry_over;
 pub mod translations;

@@ -10,9 +10,9 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 use super::{
     calendar_sync::sync_due_houses, cleanup::delete_expired_data, delivery::send_due_deliveries,
     evening_reminders::create_evening_reminders, risk_alerts::raise_risk_alerts,
-    translations::translate_pending_texts,
+    todo_carry_over::carry_over_todos, translations::translate_pending_texts,
 };
-use crate::{domain::enums::DeliveryChannel, services::todos::carry_over_todos, state::AppState};
+use crate::{domain::enums::DeliveryChannel, state::AppState};
 use worker::Worker;
 
 const EVERY_MINUTE: &str = "0 * * * * *";

@@ -145,6 +145,17 @@ pub async fn lock_active_cleaner(
     Ok(row.is_some())
 }
 
+/// Also waits for the transactions that have inserted a reference to one of the cleaners.
+pub async fn lock_all_cleaners(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM cleaners WHERE owner_id = $1 ORDER BY id FOR UPDATE",
+        owner_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
 /// The row lock makes a concurrent revocation wait, so that it also deletes the new session.
 pub async fn lock_cleaner_by_link(
     executor: impl PgExecutor<'_>,

@@ -1,4 +1,6 @@
 //! Every transaction that changes a cleaning's status, date or cleaner locks its house first.
+//!
+//! To avoid deadlocks, rows are locked in this order: houses by id, cleaners, the owner.
 
 use jiff::tz::TimeZone;
 use jiff_sqlx::Time;
@@ -81,4 +83,34 @@ pub async fn lock_house_of_cleaning(
         Some(house_id) => lock_house(transaction, owner_id, house_id).await,
         None => Ok(None),
     }
+}
+
+/// Takes the house lock of each of the owner's cleanings among `cleaning_ids`.
+pub async fn lock_houses_of_cleanings(
+    transaction: &mut PgConnection,
+    owner_id: Uuid,
+    cleaning_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM houses
+         WHERE owner_id = $1 AND id IN (SELECT house_id FROM cleanings WHERE id = ANY($2))
+         ORDER BY id
+         FOR NO KEY UPDATE",
+        owner_id,
+        cleaning_ids,
+    )
+    .fetch_all(transaction)
+    .await?;
+    Ok(())
+}
+
+/// Takes the house lock of each of the owner's houses.
+pub async fn lock_all_houses(transaction: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM houses WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE",
+        owner_id,
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
 }

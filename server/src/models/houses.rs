@@ -86,54 +86,14 @@ pub async fn find_house(
     .await
 }
 
-/// Counts the unarchived houses under a lock on the owner, so that concurrent requests cannot
-/// both take the last free slot.
-pub async fn lock_and_count_houses(
-    transaction: &mut PgConnection,
-    owner_id: Uuid,
-) -> sqlx::Result<i64> {
-    sqlx::query!(
-        "SELECT id FROM owners WHERE id = $1 FOR NO KEY UPDATE",
-        owner_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?;
+/// Does not count archived houses.
+pub async fn count_houses(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM houses WHERE owner_id = $1 AND NOT archived"#,
         owner_id,
     )
-    .fetch_one(transaction)
+    .fetch_one(executor)
     .await
-}
-
-/// Takes the house lock of each of the owner's unarchived houses.
-pub async fn lock_all_houses(transaction: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id FROM houses WHERE owner_id = $1 AND NOT archived ORDER BY id FOR NO KEY UPDATE",
-        owner_id,
-    )
-    .fetch_all(transaction)
-    .await?;
-    Ok(())
-}
-
-/// Takes the house lock of each of the owner's cleanings among `cleaning_ids`.
-pub async fn lock_houses_of_cleanings(
-    transaction: &mut PgConnection,
-    owner_id: Uuid,
-    cleaning_ids: &[Uuid],
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id FROM houses
-         WHERE owner_id = $1 AND id IN (SELECT house_id FROM cleanings WHERE id = ANY($2))
-         ORDER BY id
-         FOR NO KEY UPDATE",
-        owner_id,
-        cleaning_ids,
-    )
-    .fetch_all(transaction)
-    .await?;
-    Ok(())
 }
 
 pub async fn update_house(

@@ -94,7 +94,7 @@ pub async fn find_owner(
     .await
 }
 
-/// Waits for any transaction that holds `ledger::lock_currency`.
+/// Waits for any transaction that holds this lock or `ledger::lock_currency`.
 pub async fn lock_owner(transaction: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT FROM owners WHERE id = $1 FOR NO KEY UPDATE",
@@ -129,13 +129,6 @@ pub async fn update_owner(
 
 /// Every row of the tenant cascades from the owner's.
 pub async fn delete_owner(transaction: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
-    // Other transactions lock a house and then reference its owner. The same order avoids deadlock.
-    sqlx::query!(
-        "SELECT FROM houses WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE",
-        owner_id
-    )
-    .execute(&mut *transaction)
-    .await?;
     sqlx::query!("DELETE FROM owners WHERE id = $1", owner_id)
         .execute(transaction)
         .await?;

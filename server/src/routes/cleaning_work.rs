@@ -7,10 +7,13 @@ use crate::{
     api_types::cleaning_work::{
         CleaningDetail, FinishCleaningRequest, SetNotesRequest, SetTickRequest, WorkAcknowledgement,
     },
-    domain::cleaning_work::Viewer,
     error::AppResult,
     extractors::{AuthenticatedCleaner, AuthenticatedUser, Path, ValidatedJson},
-    services::cleaning_work::{detail::load_cleaning_detail, finish, notes, ticks},
+    services::cleaning_work::{
+        detail::load_cleaning_detail,
+        finish, notes,
+        ticks::{TickTarget, set_tick},
+    },
     state::AppState,
 };
 
@@ -30,12 +33,7 @@ async fn get_cleaning(
     AuthenticatedUser(session): AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> AppResult<Json<CleaningDetail>> {
-    let viewer = Viewer {
-        owner_id: session.owner_id,
-        cleaner_id: session.cleaner_id,
-        language: session.language,
-    };
-    load_cleaning_detail(&state, &viewer, id).await.map(Json)
+    load_cleaning_detail(&state, &session, id).await.map(Json)
 }
 
 /// Sets a checklist item's tick, and starts the cleaning. The item may be archived.
@@ -47,7 +45,8 @@ async fn set_item_tick(
     Path((id, item_id)): Path<(Uuid, Uuid)>,
     ValidatedJson(request): ValidatedJson<SetTickRequest>,
 ) -> AppResult<Json<WorkAcknowledgement>> {
-    ticks::set_item_tick(&state, cleaner.owner_id, cleaner.id, id, item_id, request)
+    let target = TickTarget::Item(item_id);
+    set_tick(&state, cleaner.owner_id, cleaner.id, id, target, request)
         .await
         .map(Json)
 }
@@ -61,7 +60,8 @@ async fn set_todo_tick(
     Path((id, todo_id)): Path<(Uuid, Uuid)>,
     ValidatedJson(request): ValidatedJson<SetTickRequest>,
 ) -> AppResult<Json<WorkAcknowledgement>> {
-    ticks::set_todo_tick(&state, cleaner.owner_id, cleaner.id, id, todo_id, request)
+    let target = TickTarget::Todo(todo_id);
+    set_tick(&state, cleaner.owner_id, cleaner.id, id, target, request)
         .await
         .map(Json)
 }
@@ -101,10 +101,7 @@ async fn finish_cleaning(
     ValidatedJson(request): ValidatedJson<FinishCleaningRequest>,
 ) -> AppResult<Json<CleaningDetail>> {
     finish::finish_cleaning(&state, cleaner.owner_id, cleaner.id, id, request).await?;
-    let viewer = Viewer {
-        owner_id: cleaner.owner_id,
-        cleaner_id: Some(cleaner.id),
-        language: cleaner.language,
-    };
-    load_cleaning_detail(&state, &viewer, id).await.map(Json)
+    load_cleaning_detail(&state, &cleaner.to_session(), id)
+        .await
+        .map(Json)
 }

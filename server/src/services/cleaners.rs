@@ -12,6 +12,7 @@ use crate::{
     models::{
         cleaners::{self, Cleaner, NewCleaner},
         cleanings::{list_cleanings, selections::list_open_cleaning_ids_of_cleaner},
+        house_lock::lock_all_houses,
         houses,
         notifications::insert_notifications,
     },
@@ -75,7 +76,7 @@ pub async fn remove_cleaner(
     successor_id: Option<Uuid>,
 ) -> AppResult<()> {
     let mut transaction = state.pool.begin().await?;
-    houses::lock_all_houses(&mut transaction, owner_id).await?;
+    lock_all_houses(&mut transaction, owner_id).await?;
     let cleaner = cleaners::find_cleaner(&mut *transaction, owner_id, cleaner_id)
         .await?
         .or_not_found("cleaner")?;

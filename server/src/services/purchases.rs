@@ -34,9 +34,9 @@ pub async fn create_purchase(
 ) -> AppResult<Purchase> {
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
-    let currency = lock_currency(&mut transaction, owner_id).await?;
     let (house, cleaning) =
         lock_assigned_cleaning(&mut transaction, owner_id, cleaner_id, cleaning_id).await?;
+    let currency = lock_currency(&mut transaction, owner_id).await?;
     let new_purchase = NewPurchase {
         id: request.id,
         owner_id,

@@ -12,7 +12,7 @@ use crate::{
     error::AppResult,
     models::{
         cleanings::progress::{CleaningProgress, list_cleaning_progress},
-        houses::lock_houses_of_cleanings,
+        house_lock::lock_houses_of_cleanings,
         notifications::insert_notifications,
         risk_alerts,
     },

@@ -21,7 +21,7 @@ use crate::{
     error::{AppError, AppResult, ErrorCode},
     models::{
         cleanings::{CleaningSummary, list_cleanings},
-        houses::lock_houses_of_cleanings,
+        house_lock::lock_houses_of_cleanings,
         schedule,
     },
     state::AppState,

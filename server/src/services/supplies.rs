@@ -4,7 +4,10 @@ use jiff::{SignedDuration, Timestamp};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{cleaning_work::lock_assigned_cleaning, translations::load_translations};
+use super::{
+    cleaning_work::lock_assigned_cleaning, houses::lock_active_house,
+    translations::load_translations,
+};
 use crate::{
     api_types::supplies::{CreateSupplyFlagRequest, SetSupplyFlagRequest, SupplyFlagPage},
     domain::{enums::SupplyState, language::Language},
@@ -76,10 +79,7 @@ pub async fn create_supply_flag(
 ) -> AppResult<SupplyFlag> {
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
-    lock_house(&mut transaction, owner_id, house_id)
-        .await?
-        .filter(|house| !house.archived)
-        .or_not_found("house")?;
+    lock_active_house(&mut transaction, owner_id, house_id).await?;
     let operation = FlagOperation {
         id: request.id,
         owner_id,

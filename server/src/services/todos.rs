@@ -1,10 +1,9 @@
-mod carry_over;
 mod instances;
 
 use uuid::Uuid;
 
 use self::instances::detach_todo;
-pub use self::{carry_over::carry_over_todos, instances::recompute_todo_instances};
+pub use self::instances::recompute_todo_instances;
 use crate::{
     api_types::todos::{CreateTodoRequest, UpdateTodoRequest},
     error::{AppError, AppResult, OrNotFound},

@@ -5,10 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    domain::{
-        cleaning_work::{Viewer, checklist::ChecklistSnapshot},
-        language::Language,
-    },
+    domain::{cleaning_work::checklist::ChecklistSnapshot, language::Language, session::Session},
     models::cleanings::CleaningSummary,
 };
 
@@ -37,7 +34,7 @@ pub struct CleaningSource {
 /// For a cleaner, `None` unless the cleaning was ever hers.
 pub async fn find_detail_row(
     executor: impl PgExecutor<'_>,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaning_id: Uuid,
 ) -> sqlx::Result<Option<DetailRow>> {
     sqlx::query_as!(

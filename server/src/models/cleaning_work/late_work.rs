@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::AssignedCleaning;
-use crate::domain::cleaning_work::Viewer;
+use crate::domain::session::Session;
 
 /// A cleaner whose work arrived after a cancellation or reassignment.
 #[derive(Serialize, ToSchema)]
@@ -58,7 +58,7 @@ pub async fn insert_late_finish(
 /// An owner reads every cleaner's late work, and a cleaner reads her own.
 pub async fn list_late_work(
     executor: impl PgExecutor<'_>,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaning_id: Uuid,
 ) -> sqlx::Result<Vec<LateWork>> {
     sqlx::query_as!(

@@ -3,10 +3,7 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::AssignedCleaning;
-use crate::domain::{
-    cleaning_work::{Viewer, notes::CleanerNotes},
-    language::Language,
-};
+use crate::domain::{cleaning_work::notes::CleanerNotes, language::Language, session::Session};
 
 /// Returns whether the text changed.
 pub async fn upsert_notes(
@@ -37,7 +34,7 @@ pub async fn upsert_notes(
 /// An owner reads every cleaner's notes, and a cleaner reads her own.
 pub async fn list_notes(
     executor: impl PgExecutor<'_>,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaning_id: Uuid,
 ) -> sqlx::Result<Vec<CleanerNotes>> {
     sqlx::query_as!(

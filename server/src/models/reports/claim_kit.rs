@@ -2,7 +2,7 @@ use jiff_sqlx::{Date, Timestamp};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-/// The house, the stay and the previous finished cleaning of a reported cleaning.
+/// The house, the reservation and the previous finished cleaning of a reported cleaning.
 pub struct ClaimContext {
     pub address: String,
     pub owner_name: String,
@@ -14,8 +14,8 @@ pub struct ClaimContext {
     pub previous_finished_at: Option<Timestamp>,
 }
 
-/// A manual cleaning has no `reservation_id`, and several calendars may list one stay. So the stay
-/// is the most informative reservation that ends on the cleaning's date, else the cleaning's own.
+/// A manual cleaning has no `reservation_id`, and several calendars may list one reservation. So
+/// this selects the most informative one that ends on the cleaning's date, else the cleaning's own.
 pub async fn get_claim_context(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
@@ -24,8 +24,9 @@ pub async fn get_claim_context(
     sqlx::query_as!(
         ClaimContext,
         r#"SELECT houses.address, owners.display_name AS owner_name, cleanings.checkout_date,
-                  stay.checkin_date AS "checkin_date?", stay.reservation_code,
-                  stay.provider_name AS "provider_name?", previous.id AS "previous_cleaning_id?",
+                  reservation.checkin_date AS "checkin_date?", reservation.reservation_code,
+                  reservation.provider_name AS "provider_name?",
+                  previous.id AS "previous_cleaning_id?",
                   previous.finished_at AS previous_finished_at
            FROM cleanings
            JOIN houses ON houses.id = cleanings.house_id
@@ -40,7 +41,7 @@ pub async fn get_claim_context(
                ORDER BY cancelled, reservations.checkout_date <> cleanings.checkout_date,
                         ambiguous, reservation_code IS NULL, reservations.id
                LIMIT 1
-           ) AS stay ON true
+           ) AS reservation ON true
            LEFT JOIN LATERAL (
                SELECT earlier.id, earlier.finished_at FROM cleanings AS earlier
                WHERE earlier.house_id = cleanings.house_id AND earlier.status = 'finished'

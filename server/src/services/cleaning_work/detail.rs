@@ -7,12 +7,12 @@ use crate::{
     api_types::cleaning_work::CleaningDetail,
     domain::{
         cleaning_work::{
-            Viewer,
             checklist::{ChecklistProgress, build_cleaning_areas},
             notes::merge_notes,
         },
         enums::{CleaningStatus, PhotoPhase},
         language::Language,
+        session::Session,
         translations::TranslationMap,
     },
     error::{AppResult, OrNotFound},
@@ -35,7 +35,7 @@ use crate::{
 
 pub async fn load_cleaning_detail(
     state: &AppState,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaning_id: Uuid,
 ) -> AppResult<CleaningDetail> {
     let (pool, owner_id) = (&state.pool, viewer.owner_id);
@@ -108,7 +108,7 @@ pub async fn load_cleaning_detail(
 
 async fn list_readable_photos(
     state: &AppState,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaning_id: Uuid,
 ) -> AppResult<Vec<Photo>> {
     let mut photos = list_photos(&state.pool, viewer.owner_id, &[cleaning_id]).await?;
@@ -121,7 +121,7 @@ async fn list_readable_photos(
 /// Adds what a cleaner reads only while she has a current cleaning at the house.
 async fn add_house_information(
     state: &AppState,
-    viewer: &Viewer,
+    viewer: &Session,
     cleaner_id: Uuid,
     entry_notes: String,
     detail: &mut CleaningDetail,

@@ -9,50 +9,36 @@ use crate::{
     state::AppState,
 };
 
-pub async fn set_item_tick(
-    state: &AppState,
-    owner_id: Uuid,
-    cleaner_id: Uuid,
-    cleaning_id: Uuid,
-    item_id: Uuid,
-    SetTickRequest { done, occurred_at }: SetTickRequest,
-) -> AppResult<WorkAcknowledgement> {
-    let now = state.now();
-    let mut transaction = state.pool.begin().await?;
-    let (house, mut cleaning) =
-        lock_assigned_cleaning(&mut transaction, owner_id, cleaner_id, cleaning_id).await?;
-    let is_changed = upsert_item_tick(&mut *transaction, &cleaning, item_id, done, occurred_at)
-        .await?
-        .or_not_found("checklist item")?;
-    if is_changed {
-        record_progress(
-            &mut transaction,
-            &house,
-            &mut cleaning,
-            occurred_at.into(),
-            now,
-        )
-        .await?;
-    }
-    transaction.commit().await?;
-    Ok(cleaning.into())
+#[derive(Clone, Copy)]
+pub enum TickTarget {
+    Item(Uuid),
+    Todo(Uuid),
 }
 
-pub async fn set_todo_tick(
+pub async fn set_tick(
     state: &AppState,
     owner_id: Uuid,
     cleaner_id: Uuid,
     cleaning_id: Uuid,
-    todo_id: Uuid,
+    target: TickTarget,
     SetTickRequest { done, occurred_at }: SetTickRequest,
 ) -> AppResult<WorkAcknowledgement> {
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
     let (house, mut cleaning) =
         lock_assigned_cleaning(&mut transaction, owner_id, cleaner_id, cleaning_id).await?;
-    let is_changed = upsert_todo_tick(&mut *transaction, &cleaning, todo_id, done, occurred_at)
-        .await?
-        .or_not_found("to-do")?;
+    let is_changed = match target {
+        TickTarget::Item(item_id) => {
+            upsert_item_tick(&mut *transaction, &cleaning, item_id, done, occurred_at)
+                .await?
+                .or_not_found("checklist item")?
+        }
+        TickTarget::Todo(todo_id) => {
+            upsert_todo_tick(&mut *transaction, &cleaning, todo_id, done, occurred_at)
+                .await?
+                .or_not_found("to-do")?
+        }
+    };
     if is_changed {
         record_progress(
             &mut transaction,
@@ -62,7 +48,9 @@ pub async fn set_todo_tick(
             now,
         )
         .await?;
-        recompute_todo_instances(&mut transaction, &house, now).await?;
+        if matches!(target, TickTarget::Todo(_)) {
+            recompute_todo_instances(&mut transaction, &house, now).await?;
+        }
     }
     transaction.commit().await?;
     Ok(cleaning.into())

@@ -67,9 +67,11 @@ pub async fn restore_cleaning(
     let (house, cleaning) = lock_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     match cleaning.cancelled_by {
         None => return Ok(cleaning),
-        Some(CancellationSource::Sync) => return Err(refuse_restore("sync cancelled it")),
+        Some(CancellationSource::Sync) => {
+            return Err(build_not_restorable_error("sync cancelled it"));
+        }
         Some(CancellationSource::Owner) if house.archived => {
-            return Err(refuse_restore("its house is archived"));
+            return Err(build_not_restorable_error("its house is archived"));
         }
         Some(CancellationSource::Owner) => {}
     }
@@ -84,7 +86,9 @@ pub async fn restore_cleaning(
     replan_cleanings(&mut transaction, &house, now, &mut batch).await?;
     let cleaning = load_cleaning(&mut transaction, owner_id, cleaning_id).await?;
     if cleaning.status == CleaningStatus::Cancelled {
-        return Err(refuse_restore("its reservation is no longer in a calendar"));
+        return Err(build_not_restorable_error(
+            "its reservation is no longer in a calendar",
+        ));
     }
     notify_assigned_cleaner(&mut batch, &cleaning, NotificationEvent::Booked);
     insert_notifications(&mut transaction, &batch).await?;
@@ -92,7 +96,7 @@ pub async fn restore_cleaning(
     Ok(cleaning)
 }
 
-fn refuse_restore(cause: &str) -> AppError {
+fn build_not_restorable_error(cause: &str) -> AppError {
     AppError::new(
         ErrorCode::CleaningNotRestorable,
         format!("cleaning cannot be restored: {cause}"),

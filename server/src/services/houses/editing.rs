@@ -14,6 +14,7 @@ use crate::{
     models::{
         checklists::{self, ChecklistArea},
         houses::{self, HouseFields, NewHouse},
+        owners::lock_owner,
     },
     services::cleanings::{
         assignment::require_assignable_cleaner, times::recompute_cleaning_times,
@@ -142,7 +143,9 @@ async fn require_house_count_within_limit(
     transaction: &mut PgConnection,
     owner_id: Uuid,
 ) -> AppResult<()> {
-    if houses::lock_and_count_houses(transaction, owner_id).await? > MAX_HOUSES_PER_OWNER {
+    // Without the lock, two concurrent requests would each count only their own new house.
+    lock_owner(transaction, owner_id).await?;
+    if houses::count_houses(transaction, owner_id).await? > MAX_HOUSES_PER_OWNER {
         let message = format!("house count exceeds max_houses_per_owner ({MAX_HOUSES_PER_OWNER})");
         return Err(AppError::new(ErrorCode::HouseLimitReached, message));
     }

@@ -1,5 +1,6 @@
 use std::{fs, os::unix::fs::symlink, sync::Arc, time::Duration};
 
+use jiff::SignedDuration;
 use object_store::throttle::{ThrottleConfig, ThrottledStore};
 use serde_json::json;
 use virada_server::{jobs::cleanup::delete_expired_data, services::accounts};
@@ -14,7 +15,7 @@ use super::{
 };
 use crate::{
     messages::{EventStream, spawn_app_with_fake_translator},
-    support::{ApiResponse, TestOwner, spawn_app},
+    support::{ApiResponse, TestApp, TestOwner, spawn_app},
 };
 
 async fn delete_account(owner: &TestOwner, password: &str) -> ApiResponse {
@@ -22,6 +23,11 @@ async fn delete_account(owner: &TestOwner, password: &str) -> ApiResponse {
         .api
         .post("/owner/deletion", &json!({ "password": password }))
         .await
+}
+
+async fn run_cleanup_after_10_minutes(app: &TestApp) {
+    app.clock.advance_time(SignedDuration::from_mins(10));
+    delete_expired_data(&app.state).await.unwrap();
 }
 
 #[tokio::test]
@@ -34,6 +40,7 @@ async fn deletion_removes_exactly_the_rows_of_that_owner() {
     delete_account(&tenant.owner, TestOwner::PASSWORD)
         .await
         .expect_success();
+    run_cleanup_after_10_minutes(&app).await;
 
     assert_eq!(dump_tables(&app).await, expected_tables);
 }
@@ -110,7 +117,7 @@ async fn cleanup_finishes_a_deletion_during_which_the_store_failed() {
     fs::remove_file(&directory).unwrap();
     fs::rename(&moved_directory, &directory).unwrap();
 
-    delete_expired_data(&app.state).await.unwrap();
+    run_cleanup_after_10_minutes(&app).await;
 
     assert!(list_stored_files(&app).await.is_empty());
     assert!(list_tables_containing(&app, &owner_id).await.is_empty());

@@ -1,5 +1,5 @@
 use serde_json::{Value, json};
-use virada_server::services::todos::carry_over_todos;
+use virada_server::jobs::todo_carry_over::carry_over_todos;
 
 use super::fixture::map_field;
 use crate::reports::CleaningFixture;

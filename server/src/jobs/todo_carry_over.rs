@@ -1,14 +1,14 @@
-use super::recompute_todo_instances;
 use crate::{
     error::AppResult,
     models::{
         house_lock::lock_house,
         todos::carry_over::{OverdueCleaning, list_overdue_cleanings, mark_carried_over},
     },
+    services::todos::recompute_todo_instances,
     state::AppState,
 };
 
-/// A job: once a cleaning's date passes without a Finish, the next cleaning gets its undone to-dos
+/// Once a cleaning's date passes without a Finish, the next cleaning gets its undone to-dos
 /// too. Replanning is idempotent, so concurrent runs need no claim.
 pub async fn carry_over_todos(state: &AppState) -> anyhow::Result<()> {
     for cleaning in list_overdue_cleanings(&state.pool, state.now().into()).await? {
