@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { openEventStream } from "../services/api/eventStream";
-import { invalidateResources } from "../services/queryClient";
+import { invalidateResourcesWhenIdle } from "../services/queryClient";
 import { useAppContext, useDeviceState } from "./appContext";
 import { useSession } from "./sessions";
 
@@ -20,7 +20,7 @@ export const useLiveUpdates = () => {
     let batchTimer;
 
     const invalidateBatch = () => {
-      invalidateResources(queryClient, id, changedResources);
+      invalidateResourcesWhenIdle(queryClient, id, changedResources);
       changedResources = [];
     };
     const closeStream = openEventStream({

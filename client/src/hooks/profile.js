@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { useAppContext } from "./appContext";
+import { useReportError } from "./feedback";
 import { useSessionMutation, useSessionQuery } from "./sessionQueries";
 import { useSession, useSessions } from "./sessions";
 
@@ -10,14 +11,15 @@ const getProfileApi = ({ role, api }) => (role === "owner" ? api.accounts : api.
 export const useProfileSync = () => {
   const { sessionStore, preferenceStore } = useAppContext();
   const session = useSession();
+  const reportError = useReportError();
   const { data: profile } = useSessionQuery(["profile"], () => getProfileApi(session).getProfile());
 
   useEffect(() => {
     if (!profile || profile === session.profile) return;
     if (profile.language !== session.profile.language)
       preferenceStore.setState({ language: profile.language });
-    sessionStore.getState().updateSession(session.id, { profile });
-  }, [profile, session, sessionStore, preferenceStore]);
+    sessionStore.getState().updateSession(session.id, { profile }).catch(reportError);
+  }, [profile, session, sessionStore, preferenceStore, reportError]);
 };
 
 export const useUpdateOwner = () =>

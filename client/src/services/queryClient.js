@@ -17,7 +17,7 @@ const CLEANING_LIST_RESOURCES = ["cleanings", "cleaners", "houses", "todo_instan
 const LEDGER_RESOURCES = ["cleanings", "cleaners", "owners", "payments", "extra_fees", "purchases"];
 
 /** A query key is `[sessionId, queryName, ...parameters]`. A resource is a table on the server. */
-const RESOURCES_BY_QUERY_NAME = {
+export const RESOURCES_BY_QUERY_NAME = {
   balance: LEDGER_RESOURCES,
   balances: LEDGER_RESOURCES,
   calendarConnections: ["calendar_connections"],
@@ -71,11 +71,33 @@ export const createQueryClient = () =>
     },
   });
 
-/** Invalidates the session's queries that read any of `resources`. "all" matches every resource. */
+/** Matches the session's queries that read any of `resources`. "all" matches every resource. */
+const buildResourceFilters = (sessionId, resources) => ({
+  queryKey: [sessionId],
+  predicate: ({ queryKey: [, queryName] }) =>
+    resources.includes("all") ||
+    RESOURCES_BY_QUERY_NAME[queryName].some((resource) => resources.includes(resource)),
+});
+
+/** For this phone's own write: a refetch in flight starts again. */
 export const invalidateResources = (queryClient, sessionId, resources) =>
-  queryClient.invalidateQueries({
-    queryKey: [sessionId],
-    predicate: ({ queryKey: [, queryName] }) =>
-      resources.includes("all") ||
-      RESOURCES_BY_QUERY_NAME[queryName].some((resource) => resources.includes(resource)),
-  });
+  queryClient.invalidateQueries(buildResourceFilters(sessionId, resources));
+
+const invalidateQueryWhenIdle = async (queryClient, query) => {
+  const wasFetching = query.state.fetchStatus === "fetching";
+  if (wasFetching) await Promise.allSettled([query.promise]);
+  await queryClient.invalidateQueries(
+    // A prefetch has no observer, and its response may be older than the change too.
+    { predicate: (other) => other === query, refetchType: wasFetching ? "all" : "active" },
+    { cancelRefetch: false },
+  );
+};
+
+/**
+ * For server events: a fetch in flight completes, and one refetch follows it. On a weak signal,
+ * starting again at each event would multiply the requests and let none of them finish.
+ */
+export const invalidateResourcesWhenIdle = (queryClient, sessionId, resources) => {
+  const queries = queryClient.getQueryCache().findAll(buildResourceFilters(sessionId, resources));
+  return Promise.all(queries.map((query) => invalidateQueryWhenIdle(queryClient, query)));
+};

@@ -52,6 +52,7 @@ export const createAppContext = (services) => {
     findApi: (sessionId) => findSession(sessionId)?.api,
     onAcknowledged: offlineCache.commitOperation,
     onChange: (entries) => queueStore.setState({ entries }),
+    onError: crashReporter.recordError,
   });
 
   const stores = { preferenceStore, draftStore, queueStore, toastStore, deviceStore, sessionStore };

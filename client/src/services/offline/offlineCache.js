@@ -1,55 +1,68 @@
 import { applyOperation, applyStatusChange } from "./applyOperation";
+import { createJsonStorage } from "./jsonStorage";
 
-const KEY_PREFIX = "cache:";
-const FORMAT_VERSION = 1;
 const PERSISTED_QUERY_NAMES = ["schedule", "cleaning", "balance", "ledger"];
 
-const buildKey = (queryKey) => KEY_PREFIX + queryKey.join(":");
+const buildKey = (queryKey) => queryKey.join(":");
 
-/** Keeps the queries that a cleaner needs offline in storage, one item per query. */
+/**
+ * Keeps the queries that a cleaner needs offline in storage, one item per query. The server has
+ * the same data, so a storage failure goes to `onError` and stops nothing.
+ */
 export const createOfflineCache = ({ queryClient, storage, isCleanerSession, onError }) => {
-  const listKeys = async (queryKeyPrefix) =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(buildKey(queryKeyPrefix)));
+  const jsonStorage = createJsonStorage({ storage, keyPrefix: "cache:", onError });
+  const queryCache = queryClient.getQueryCache();
+  /** For each query, the updates acknowledged during its fetch, whose response may lack them. */
+  const updatesDuringFetch = new WeakMap();
 
-  const persistQuery = async (queryKey) => {
-    const [sessionId, queryName] = queryKey;
-    if (!isCleanerSession(sessionId) || !PERSISTED_QUERY_NAMES.includes(queryName)) return;
-    const data = queryClient.getQueryData(queryKey);
-    await storage.setItem(
-      buildKey(queryKey),
-      JSON.stringify({ version: FORMAT_VERSION, queryKey, data }),
+  const deleteItems = async (queryKeyPrefix, retainedKeys = []) => {
+    const keys = (await jsonStorage.listKeys()).filter(
+      (key) => key.startsWith(`${buildKey(queryKeyPrefix)}:`) && !retainedKeys.includes(key),
     );
+    await Promise.all(keys.map(jsonStorage.deleteItem));
+  };
+
+  const persistQuery = async ({ queryKey, state: { data } }) => {
+    const [sessionId, queryName] = queryKey;
+    if (data && isCleanerSession(sessionId) && PERSISTED_QUERY_NAMES.includes(queryName))
+      await jsonStorage.writeItem(buildKey(queryKey), { queryKey, data }).catch(onError);
+  };
+
+  /** Changes the data, but not how stale it is. */
+  const applyUpdate = ({ queryKey, state }, updateData) => {
+    if (!state.data) return;
+    queryClient.setQueryData(queryKey, updateData, { updatedAt: state.dataUpdatedAt });
+    if (state.isInvalidated) queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   };
 
   const updateQuery = async (queryKey, updateData) => {
-    const state = queryClient.getQueryState(queryKey);
-    if (!state) return;
-    // A refetch that began before the write would return data without it, so it starts again.
-    await queryClient.cancelQueries({ queryKey });
-    const updatedData = queryClient.setQueryData(queryKey, (data) => data && updateData(data), {
-      updatedAt: state.dataUpdatedAt,
-    });
-    if (state.isInvalidated || state.fetchStatus === "fetching")
-      queryClient.invalidateQueries({ queryKey });
-    // A full disk must not stop uploads, since they are what frees space.
-    if (updatedData) await persistQuery(queryKey).catch(onError);
+    const query = queryCache.find({ queryKey });
+    if (!query) return;
+    const { data, fetchStatus } = query.state;
+    if (fetchStatus === "fetching")
+      updatesDuringFetch.set(query, [...(updatesDuringFetch.get(query) ?? []), updateData]);
+    applyUpdate(query, updateData);
+    if (query.state.data !== data) await persistQuery(query);
+  };
+
+  const handleQueryEvent = ({ action, query }) => {
+    if (action?.type === "fetch") updatesDuringFetch.delete(query);
+    if (action?.type !== "success" || action.manual) return;
+    updatesDuringFetch.get(query)?.forEach((updateData) => applyUpdate(query, updateData));
+    persistQuery(query);
+  };
+
+  const restoreQueries = async () => {
+    for (const { queryKey, data } of await jsonStorage.readItems())
+      queryClient.setQueryData(queryKey, data);
+    await queryClient.invalidateQueries({ refetchType: "none" });
   };
 
   return {
-    restoreQueries: async () => {
-      for (const [, json] of await storage.multiGet(await listKeys([]))) {
-        const { queryKey, data } = JSON.parse(json);
-        queryClient.setQueryData(queryKey, data);
-      }
-      await queryClient.invalidateQueries({ refetchType: "none" });
-    },
+    restoreQueries: () => restoreQueries().catch(onError),
 
     /** Stores the result of each fetch, until the returned function is called. */
-    persistFetchedQueries: () =>
-      queryClient.getQueryCache().subscribe(({ action, query }) => {
-        if (action?.type === "success" && !action.manual)
-          persistQuery(query.queryKey).catch(onError);
-      }),
+    persistFetchedQueries: () => queryCache.subscribe(handleQueryEvent),
 
     /** Writes an acknowledged entry into the cached data, so that it can leave the queue. */
     commitOperation: async (entry) => {
@@ -64,17 +77,14 @@ export const createOfflineCache = ({ queryClient, storage, isCleanerSession, onE
     },
 
     /** Deletes the session's stored cleanings, except `retainedIds`. */
-    pruneCleanings: async (sessionId, retainedIds) => {
-      const retainedKeys = new Set(retainedIds.map((id) => buildKey([sessionId, "cleaning", id])));
-      const keys = await listKeys([sessionId, "cleaning"]);
-      await Promise.all(
-        keys.filter((key) => !retainedKeys.has(key)).map((key) => storage.removeItem(key)),
-      );
+    pruneCleanings: (sessionId, retainedIds) => {
+      const retainedKeys = retainedIds.map((id) => buildKey([sessionId, "cleaning", id]));
+      return deleteItems([sessionId, "cleaning"], retainedKeys).catch(onError);
     },
 
-    eraseSession: async (sessionId) => {
+    eraseSession: (sessionId) => {
       queryClient.removeQueries({ queryKey: [sessionId] });
-      await Promise.all((await listKeys([sessionId])).map((key) => storage.removeItem(key)));
+      return deleteItems([sessionId]).catch(onError);
     },
   };
 };

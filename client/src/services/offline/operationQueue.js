@@ -1,7 +1,6 @@
-import { removeById, updateById } from "../../utils/collections";
 import { AppError } from "../AppError";
-import { getOperationTarget, sendOperation } from "./operations";
-import { createQueueStorage } from "./queueStorage";
+import { createEntryStore } from "./entryStore";
+import { sendOperation } from "./operations";
 import { createQueueWorker } from "./queueWorker";
 
 /**
@@ -23,6 +22,15 @@ export const isPhotoUpload = (entry) => entry.type === "photo";
 const isPermanentFailure = (error) =>
   error instanceof AppError && !error.isTransient && error.status !== 401;
 
+// Each session has two workers, so that a small operation never waits behind a photo.
+const getWorkerKey = (entry) => `${entry.sessionId}:${isPhotoUpload(entry) ? "photos" : "small"}`;
+
+/** Small operations go in order. Photos are retried round-robin, so that none blocks the others. */
+const selectNextEntry = (queuedEntries, lastFailedEntry) =>
+  queuedEntries.find(
+    (entry) => isPhotoUpload(entry) && entry.sequenceNumber > lastFailedEntry?.sequenceNumber,
+  ) ?? queuedEntries[0];
+
 /**
  * The persistent queue of everything that a cleaner does inside a cleaning (docs/offline.md).
  * `findApi(sessionId)` returns nothing while that cleaner is signed out.
@@ -34,90 +42,66 @@ export const createOperationQueue = ({
   findApi,
   onAcknowledged,
   onChange,
+  onError,
 }) => {
-  const queueStorage = createQueueStorage(storage);
+  const entryStore = createEntryStore({ storage, photoFiles, onChange, onError });
   const workers = new Map();
-  /** @type {QueueEntry[]} */
-  let entries = [];
   let isStopped = true;
 
-  const setEntries = (newEntries) => {
-    entries = newEntries;
-    onChange(entries);
-  };
-  const updateEntry = (entry, changes) => setEntries(updateById(entries, entry.id, changes));
-  const hasEntry = (entry) => entries.some(({ id }) => id === entry.id);
-
-  const saveEntry = async (entry, changes) => {
-    await queueStorage.saveEntry({ ...entry, ...changes });
-    updateEntry(entry, changes);
-  };
-
-  const removeEntry = async (entry) => {
-    await queueStorage.deleteEntry(entry);
-    setEntries(removeById(entries, entry.id));
-    if (isPhotoUpload(entry)) await photoFiles.deleteFile(entry.payload.fileName);
-  };
-
-  // A newer entry may replace this one during the request, hence the `hasEntry` checks.
   const processEntry = async (entry) => {
-    updateEntry(entry, { state: "uploading" });
+    entryStore.updateEntry(entry, { state: "uploading" });
     try {
       await sendOperation(entry, { api: findApi(entry.sessionId), photoFiles });
-      if (hasEntry(entry)) await onAcknowledged(entry);
-      await removeEntry(entry);
+      // A newer entry may have superseded this one during the request.
+      if (entryStore.hasEntry(entry)) await onAcknowledged(entry);
+      await entryStore.removeEntry(entry);
     } catch (error) {
-      updateEntry(entry, { state: "queued" });
+      entryStore.updateEntry(entry, { state: "queued" });
+      if (!(error instanceof AppError)) onError(error);
       if (!isPermanentFailure(error)) throw error;
-      if (hasEntry(entry)) await saveEntry(entry, { state: "failed", errorCode: error.code });
+      await entryStore.saveEntry(entry, { state: "failed", errorCode: error.code });
     }
   };
 
-  // Each session has two workers, so that a small operation never waits behind a photo.
-  const getWorkerKey = (entry) => `${entry.sessionId}:${isPhotoUpload(entry) ? "photos" : "small"}`;
-
-  const getWorker = (entry) => {
-    const key = getWorkerKey(entry);
-    const findNextEntry = () => {
-      if (isStopped || !findApi(entry.sessionId)) return undefined;
-      return entries.find((other) => other.state === "queued" && getWorkerKey(other) === key);
+  const getWorker = (operation) => {
+    const key = getWorkerKey(operation);
+    const isQueued = (entry) => entry.state === "queued" && getWorkerKey(entry) === key;
+    const findNextEntry = (lastFailedEntry) => {
+      if (isStopped || !findApi(operation.sessionId)) return undefined;
+      return selectNextEntry(entryStore.listEntries().filter(isQueued), lastFailedEntry);
     };
     if (!workers.has(key)) workers.set(key, createQueueWorker({ findNextEntry, processEntry }));
     return workers.get(key);
   };
 
+  /** The entry is visible at once, and is sent after it has been stored. */
+  const enqueueOperation = async ({ sessionId, cleaningId, houseName, type, payload }) => {
+    await entryStore.addEntry({ id: createId(), sessionId, cleaningId, houseName, type, payload });
+    getWorker({ sessionId, type }).start();
+  };
+
   /** Sends everything now, whatever the backoff delay. */
-  const flushQueue = () =>
-    Promise.all([...new Set(entries.map(getWorker))].map((worker) => worker.flush()));
+  const flushQueue = () => {
+    const activeWorkers = new Set(entryStore.listEntries().map(getWorker));
+    return Promise.all([...activeWorkers].map((worker) => worker.flush()));
+  };
 
   return {
-    loadEntries: async () => setEntries(await queueStorage.loadEntries()),
-
-    /** The entry is visible at once, and is sent after it has been stored. */
-    enqueueOperation: async (operation) => {
-      const sequenceNumber = (entries.at(-1)?.sequenceNumber ?? 0) + 1;
-      const entry = { ...operation, id: createId(), sequenceNumber, state: "saving" };
-      const target = getOperationTarget(entry);
-      const supersededEntries = entries.filter((other) => getOperationTarget(other) === target);
-      setEntries([...entries, entry]);
-      try {
-        await saveEntry(entry, { state: "queued" });
-      } catch {
-        setEntries(removeById(entries, entry.id));
-        throw new AppError("storage_full");
-      }
-      await Promise.all(supersededEntries.map(removeEntry));
-      getWorker(entry).start();
-    },
-
+    loadEntries: entryStore.loadEntries,
+    enqueueOperation,
     flushQueue,
 
     retryEntry: async (entry) => {
-      await saveEntry(entry, { state: "queued", errorCode: undefined });
+      await entryStore.saveEntry(entry, { state: "queued", errorCode: undefined });
       getWorker(entry).flush();
     },
 
-    discardEntry: removeEntry,
+    discardEntry: (entry) => {
+      if (!isPhotoUpload(entry)) return entryStore.removeEntry(entry);
+      // A Finish, report or purchase may have told the server to expect this photo.
+      const payload = { id: entry.payload.id, occurredAt: new Date().toISOString() };
+      return enqueueOperation({ ...entry, type: "photoRemoval", payload });
+    },
 
     /** Sends entries until the returned function is called. */
     startQueue: () => {

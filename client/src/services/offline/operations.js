@@ -5,9 +5,17 @@ const assertAcknowledged = (isAcknowledged) => {
   if (!isAcknowledged) throw new AppError("network", { isTransient: true });
 };
 
+// On a full disk, the entry of an acknowledged upload can outlive its file.
+const getUploadedPhoto = async (api, cleaningId, photoId) => {
+  const { photos } = await api.cleanings.getCleaning(cleaningId);
+  const photo = photos.find(({ id, storageKey }) => id === photoId && storageKey);
+  if (!photo) throw new AppError("photo_file_missing");
+  return photo;
+};
+
 const uploadPhoto = async ({ api, photoFiles }, cleaningId, { fileName, ...fields }) => {
   const filePart = await photoFiles.createUploadPart(fileName);
-  if (!filePart) throw new AppError("photo_file_missing");
+  if (!filePart) return getUploadedPhoto(api, cleaningId, fields.id);
   const response = await api.photos.uploadPhoto(cleaningId, fields, filePart);
   assertAcknowledged(response.id === fields.id && response.storageKey);
   return response;

@@ -2,14 +2,15 @@ const INITIAL_RETRY_DELAY_MS = 30_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 /**
- * Sends entries one at a time, until `findNextEntry` returns none. When `processEntry` rejects,
- * the worker waits with exponential backoff and then continues.
+ * Sends entries one at a time, until `findNextEntry(lastFailedEntry)` returns none. When
+ * `processEntry` rejects, the worker waits with exponential backoff and then continues.
  */
 export const createQueueWorker = ({ findNextEntry, processEntry }) => {
   let isRunning = false;
   let isFlushRequested = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer = null;
+  let lastFailedEntry;
 
   const cancelRetry = () => {
     clearTimeout(retryTimer);
@@ -25,12 +26,15 @@ export const createQueueWorker = ({ findNextEntry, processEntry }) => {
   const start = async () => {
     if (isRunning) return;
     isRunning = true;
-    for (let entry = findNextEntry(); entry && retryTimer === null; entry = findNextEntry()) {
+    while (retryTimer === null) {
+      const entry = findNextEntry(lastFailedEntry);
+      if (!entry) break;
       isFlushRequested = false;
       try {
         await processEntry(entry);
         retryDelayMs = INITIAL_RETRY_DELAY_MS;
       } catch {
+        lastFailedEntry = entry;
         // A flush during the failed request means that the connection has just returned.
         if (!isFlushRequested && findNextEntry()) scheduleRetry();
       }
