@@ -22,7 +22,7 @@ pub async fn run_server(config: Config, integrations: Integrations) -> anyhow::R
         .await
         .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
     cancel_on_signal(state.shutdown.clone())?;
-    tracing::info!(%bind_address, "server started");
+    tracing::info!(address = %listener.local_addr()?, "server started");
     tokio::try_join!(
         serve_requests(listener, state.clone()).err_into(),
         run_scheduler(state),

@@ -1,6 +1,7 @@
-use std::sync::Arc;
+use std::{io::ErrorKind, sync::Arc};
 
 use anyhow::{anyhow, bail};
+use futures_util::{StreamExt, TryStreamExt};
 use object_store::{
     ObjectStore, ObjectStoreExt, aws::AmazonS3Builder, local::LocalFileSystem, prefix::PrefixStore,
 };
@@ -67,4 +68,34 @@ pub async fn delete_photo_objects(
         }
     }
     Ok(())
+}
+
+pub async fn delete_owner_objects(
+    store: &impl ObjectStore,
+    owner_id: Uuid,
+) -> object_store::Result<()> {
+    let paths = store
+        .list(Some(&owner_id.to_string().into()))
+        .map_ok(|object| object.location);
+    let mut results = store.delete_stream(paths.boxed());
+    while let Some(result) = results.next().await {
+        match result {
+            // Another process may be deleting the same objects.
+            Ok(_) | Err(object_store::Error::NotFound { .. }) => {}
+            Err(error) => return Err(error),
+        }
+    }
+    Ok(())
+}
+
+/// A process that is killed during a write to a `file` store leaves a staging file, which the store
+/// neither lists nor deletes. This removes the owner's directory with any such file.
+pub async fn delete_staging_files(store_url: &Url, owner_id: Uuid) -> anyhow::Result<()> {
+    let ("file", Ok(directory)) = (store_url.scheme(), store_url.to_file_path()) else {
+        return Ok(());
+    };
+    match tokio::fs::remove_dir_all(directory.join(owner_id.to_string())).await {
+        Err(error) if error.kind() != ErrorKind::NotFound => Err(error.into()),
+        _ => Ok(()),
+    }
 }

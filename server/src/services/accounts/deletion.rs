@@ -1,11 +1,10 @@
-use futures_util::{StreamExt, TryStreamExt};
 use jiff::SignedDuration;
-use object_store::path::Path;
 use uuid::Uuid;
 
 use super::passwords::{build_wrong_password_error, verify_credentials};
 use crate::{
     error::{AppResult, OrNotFound},
+    integrations::photo_store::{delete_owner_objects, delete_staging_files},
     models::{
         accounts::{attempt_counters, file_deletions},
         cleaners::lock_all_cleaners,
@@ -50,18 +49,7 @@ pub async fn attempt_file_deletion(state: &AppState, owner_id: Uuid) {
 
 async fn delete_files(state: &AppState, owner_id: Uuid) -> AppResult<()> {
     let started_at = state.now().into();
-    let prefix = Path::from(owner_id.to_string());
-    let paths = state
-        .photo_store
-        .list(Some(&prefix))
-        .map_ok(|object| object.location);
-    let mut results = state.photo_store.delete_stream(paths.boxed());
-    while let Some(result) = results.next().await {
-        match result {
-            // Another process may be deleting the same files.
-            Ok(_) | Err(object_store::Error::NotFound { .. }) => {}
-            Err(error) => return Err(error.into()),
-        }
-    }
+    delete_owner_objects(&state.photo_store, owner_id).await?;
+    delete_staging_files(&state.config.photo_store_url, owner_id).await?;
     Ok(file_deletions::complete_file_deletion(&state.pool, owner_id, started_at).await?)
 }

@@ -49,8 +49,14 @@ pub async fn upload_photo(
     let recorded_key = record_photo(state, &cleaning, &photo).await;
     let is_object_unreferenced = match &recorded_key {
         Ok(storage_key) => storage_key.as_ref() != Some(&photo.storage_key),
+        // An earlier upload of the same file has the same key.
+        Err(AppError::Rejected(_)) => {
+            let stored_key =
+                find_storage_key(&state.pool, cleaner_id, cleaning_id, request.id).await?;
+            stored_key.as_ref() != Some(&photo.storage_key)
+        }
         // After a database failure the commit may have succeeded, so the object stays.
-        Err(error) => matches!(error, AppError::Rejected(_)),
+        Err(_) => false,
     };
     if is_object_unreferenced {
         delete_photo_objects(&state.photo_store, &photo.storage_key).await?;
