@@ -88,3 +88,20 @@ async fn database_failure_returns_503_instead_of_401() {
         .await
         .assert_error(503, "service_unavailable");
 }
+
+#[tokio::test]
+async fn json_body_is_limited_to_256_kb() {
+    let app = spawn_app().await;
+    let owner = app.create_owner().await;
+    let send_padded_body = |byte_count: usize| {
+        let request = owner.api.build_request(Method::PATCH, "/owner");
+        let body = format!("{{{}}}", " ".repeat(byte_count - 2));
+        ApiResponse::from_request(request.header(CONTENT_TYPE, "application/json").body(body))
+    };
+
+    let at_limit = send_padded_body(256 * 1024).await;
+    let past_limit = send_padded_body(256 * 1024 + 1).await;
+
+    at_limit.expect_success();
+    past_limit.assert_error(413, "body_too_large");
+}

@@ -1,8 +1,8 @@
 use jiff::SignedDuration;
 use virada_server::jobs::cleanup::delete_expired_data;
 
-use super::{fail_sign_ins, request_reset, stored_data::dump_tables};
-use crate::support::spawn_app;
+use super::{fail_sign_ins, request_reset};
+use crate::support::{spawn_app, stored_data::dump_tables};
 
 #[tokio::test]
 async fn cleanup_deletes_expired_counters_and_codes() {

@@ -5,20 +5,28 @@ use object_store::throttle::{ThrottleConfig, ThrottledStore};
 use serde_json::json;
 use virada_server::{jobs::cleanup::delete_expired_data, services::accounts};
 
-use super::{
-    WRONG_PASSWORD,
-    populated_tenant::create_populated_tenant,
-    sign_in,
-    stored_data::{
-        dump_tables, list_stored_files, list_tables_containing, list_tables_without_cascade,
-    },
-};
+use super::{WRONG_PASSWORD, fail_sign_ins, request_reset, sign_in};
 use crate::{
     messages::{EventStream, spawn_app_with_fake_translator},
-    support::{ApiResponse, TestApp, TestOwner, spawn_app},
+    support::{
+        ApiResponse, PopulatedTenant, Tenant, TestApp, TestOwner, spawn_app,
+        stored_data::{
+            dump_tables, list_stored_files, list_tables_containing, list_tables_without_cascade,
+        },
+    },
 };
 
-async fn delete_account(owner: &TestOwner, password: &str) -> ApiResponse {
+/// Adds a failed sign-in and a reset code.
+async fn create_populated_tenant(app: &TestApp) -> Tenant {
+    let tenant = PopulatedTenant::create(app).await.tenant;
+    fail_sign_ins(app, &tenant.owner.email, 1).await;
+    request_reset(app, &tenant.owner.email)
+        .await
+        .expect_success();
+    tenant
+}
+
+pub async fn delete_account(owner: &TestOwner, password: &str) -> ApiResponse {
     owner
         .api
         .post("/owner/deletion", &json!({ "password": password }))
@@ -68,6 +76,21 @@ async fn deletion_removes_exactly_the_files_of_that_owner() {
         .expect_success();
 
     assert_eq!(list_stored_files(&app).await, expected_files);
+}
+
+#[tokio::test]
+async fn deletion_removes_the_staging_file_of_a_killed_process() {
+    let app = spawn_app().await;
+    let owner = app.create_owner().await;
+    let directory = app.photo_directory.path().join(owner.id.to_string());
+    fs::create_dir(&directory).unwrap();
+    fs::write(directory.join("photo.jpg#1"), "content").unwrap();
+
+    delete_account(&owner, TestOwner::PASSWORD)
+        .await
+        .expect_success();
+
+    assert!(!directory.exists());
 }
 
 #[tokio::test]

@@ -1,14 +1,13 @@
 mod address_limit;
 mod cleanup;
 mod deletion;
+mod deletion_races;
 mod password_change;
 mod password_reset;
-mod populated_tenant;
 mod reset_fixture;
 mod settings;
 mod sign_in;
 mod sign_up;
-mod stored_data;
 
 use serde_json::{Value, json};
 

@@ -1,7 +1,9 @@
 use serde_json::json;
 
-use super::{assert_field_error, build_session_client, stored_data::list_tables_containing};
-use crate::support::{ApiResponse, TestApp, TestOwner, spawn_app};
+use super::{assert_field_error, build_session_client};
+use crate::support::{
+    ApiResponse, TestApp, TestOwner, spawn_app, stored_data::list_tables_containing,
+};
 
 /// Signs up with a valid request in which `field_name` is set to `value`.
 async fn sign_up_with(app: &TestApp, field_name: &str, value: &str) -> ApiResponse {

@@ -26,6 +26,15 @@ pub fn build_reservation(uid: &str, checkin: &str, checkout: &str) -> String {
     build_labelled_event("Reserved", uid, checkin, checkout)
 }
 
+/// A reservation without a summary. Its dates are `YYYY-MM-DD`.
+pub fn build_dated_event(uid: usize, checkin: &str, checkout: &str) -> String {
+    build_event(&[
+        &format!("UID:{uid}"),
+        &format!("DTSTART;VALUE=DATE:{}", checkin.replace('-', "")),
+        &format!("DTEND;VALUE=DATE:{}", checkout.replace('-', "")),
+    ])
+}
+
 /// An ambiguous range in Booking.com's format.
 pub fn build_range(checkin: &str, checkout: &str) -> String {
     build_labelled_event("CLOSED - Not available", checkin, checkin, checkout)

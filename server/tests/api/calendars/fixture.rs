@@ -13,6 +13,7 @@ pub struct CalendarFixture {
 }
 
 pub struct TestConnection {
+    pub id: Uuid,
     pub path: String,
     pub server: FeedServer,
     pub owner_api: ApiClient,
@@ -43,15 +44,7 @@ impl CalendarFixture {
     }
 
     pub async fn connect_server(&self, server: FeedServer) -> TestConnection {
-        let connection = self
-            .post_connection(&build_ical_request(&server.url))
-            .await
-            .expect_success();
-        TestConnection {
-            path: format!("/calendar-connections/{}", get_id(&connection)),
-            server,
-            owner_api: self.tenant.owner.api.clone(),
-        }
+        TestConnection::create(&self.tenant, server).await
     }
 
     pub async fn connect_feed(&self, events: &[String]) -> TestConnection {
@@ -124,6 +117,22 @@ impl CalendarFixture {
 }
 
 impl TestConnection {
+    /// Connects the feed of `server` to the tenant's house.
+    pub async fn create(tenant: &Tenant, server: FeedServer) -> Self {
+        let owner_api = tenant.owner.api.clone();
+        let path = format!("/houses/{}/calendar-connections", tenant.house.id);
+        let response = owner_api
+            .post(&path, &build_ical_request(&server.url))
+            .await;
+        let id = get_id(&response.expect_success());
+        Self {
+            id,
+            path: format!("/calendar-connections/{id}"),
+            server,
+            owner_api,
+        }
+    }
+
     /// Returns the connection after the sync.
     pub async fn sync_now(&self) -> Value {
         self.owner_api

@@ -7,7 +7,7 @@ mod connections;
 mod database_cost;
 mod empty_feeds;
 mod failing_feeds;
-mod feeds;
+pub mod feeds;
 mod fetching;
 mod fixture;
 mod moves;
@@ -18,3 +18,5 @@ mod properties;
 mod protection;
 mod scheduling;
 mod url_rules;
+
+pub use fixture::TestConnection;

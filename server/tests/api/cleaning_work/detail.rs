@@ -48,7 +48,7 @@ async fn only_the_owner_reads_the_reservation_that_produced_the_cleaning() {
         checkout_date: date(2031, 3, 8),
     };
     let feed = BookingFeed::connect(&fixture.tenant).await;
-    feed.sync_bookings(&fixture.tenant, &[booking]).await;
+    feed.sync_bookings(&[booking]).await;
     let path = format!("/houses/{}/cleanings", fixture.tenant.house.id);
     fixture.cleaning_id = get_id(&fixture.list_as_owner(&path).await[1]);
 

@@ -1,6 +1,5 @@
 //! The cleaner's operations on the fixture's cleaning, and the state that they leave.
 
-use futures_util::TryStreamExt;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -9,8 +8,11 @@ use super::{
     helpers::{build_jpeg, send_upload},
 };
 use crate::{
-    reports::{CleaningFixture, collect_field, merge_fields},
-    support::{ApiResponse, START_TIME, get_id},
+    reports::CleaningFixture,
+    support::{
+        ApiResponse, START_TIME, collect_field, get_id, merge_fields,
+        stored_data::list_stored_files,
+    },
 };
 
 /// The value of `field_name` in each element of a JSON array.
@@ -160,11 +162,6 @@ impl CleaningFixture {
     }
 
     pub async fn list_stored_keys(&self) -> Vec<String> {
-        let objects = self.app.state.photo_store.list(None);
-        objects
-            .map_ok(|object| object.location.to_string())
-            .try_collect()
-            .await
-            .unwrap()
+        list_stored_files(&self.app).await
     }
 }

@@ -10,10 +10,7 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use crate::{
-    reports::merge_fields,
-    support::{ApiClient, ApiResponse, START_TIME, Tenant},
-};
+use crate::support::{ApiClient, ApiResponse, START_TIME, Tenant, merge_fields};
 
 pub fn encode_jpeg(image: &RgbImage) -> Vec<u8> {
     let mut file = Vec::new();
@@ -27,12 +24,7 @@ pub fn build_jpeg(width: u32, height: u32) -> Vec<u8> {
 
 /// `fields` needs `phase` and its subject id. It may replace `id`, `takenAt`, `stampText` and
 /// `sha256`.
-pub async fn send_upload(
-    api: &ApiClient,
-    cleaning_id: Uuid,
-    fields: &Value,
-    file: &[u8],
-) -> ApiResponse {
+pub fn build_upload_form(fields: &Value, file: &[u8]) -> Form {
     let default_fields = json!({
         "id": Uuid::new_v4(),
         "takenAt": START_TIME,
@@ -44,11 +36,21 @@ pub async fn send_upload(
     for (name, value) in all_fields.as_object().unwrap() {
         form = form.text(name.clone(), value.as_str().unwrap().to_owned());
     }
+    form
+}
+
+pub async fn send_upload(
+    api: &ApiClient,
+    cleaning_id: Uuid,
+    fields: &Value,
+    file: &[u8],
+) -> ApiResponse {
+    let form = build_upload_form(fields, file);
     let path = format!("/cleanings/{cleaning_id}/photos");
     ApiResponse::from_request(api.build_request(Method::POST, &path).multipart(form)).await
 }
 
-/// Uploads a small JPEG with `fields`, as in `send_upload`. Returns `{id, storageKey}`.
+/// Uploads a small JPEG with `fields`, as in `build_upload_form`. Returns `{id, storageKey}`.
 pub async fn upload_photo(api: &ApiClient, cleaning_id: Uuid, fields: Value) -> Value {
     send_upload(api, cleaning_id, &fields, &build_jpeg(8, 8))
         .await

@@ -19,4 +19,4 @@ mod todo_recurrence_property;
 mod upload_validation;
 mod uploads;
 
-pub use helpers::{finish_cleaning, upload_photo};
+pub use helpers::{build_jpeg, build_upload_form, finish_cleaning, upload_photo};

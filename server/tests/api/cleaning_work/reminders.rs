@@ -2,8 +2,8 @@ use serde_json::{Value, json};
 
 use super::fixture::map_field;
 use crate::{
-    reports::{CleaningFixture, merge_fields},
-    support::get_id,
+    reports::CleaningFixture,
+    support::{get_id, merge_fields},
 };
 
 /// Returns the fixture, its reminder and the reminder's path.

@@ -4,8 +4,8 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::{
-    reports::{CleaningFixture, merge_fields},
-    support::{ApiResponse, START_TIME, get_id},
+    reports::CleaningFixture,
+    support::{ApiResponse, START_TIME, get_id, merge_fields},
 };
 
 impl CleaningFixture {

@@ -114,7 +114,7 @@ async fn run_steps(fixture: &mut CleaningFixture, todo: &Value, steps: &[Step]) 
                 finish_next_cleaning(fixture, &mut history, todo, is_todo_done).await;
             }
         }
-        feed.sync_bookings(&fixture.tenant, &history.bookings).await;
+        feed.sync_bookings(&history.bookings).await;
     }
     history
 }

@@ -8,8 +8,8 @@ use virada_server::domain::limits::MAX_PHOTO_BYTES;
 
 use super::helpers::build_jpeg;
 use crate::{
-    reports::{CleaningFixture, merge_fields},
-    support::ApiResponse,
+    reports::CleaningFixture,
+    support::{ApiResponse, merge_fields},
 };
 
 async fn send_kitchen_file(fixture: &CleaningFixture, file: &[u8]) -> ApiResponse {

@@ -5,8 +5,8 @@ use uuid::Uuid;
 
 use super::{fixture::map_field, helpers::build_jpeg, upload_photo};
 use crate::{
-    reports::{CleaningFixture, merge_fields},
-    support::START_TIME,
+    reports::CleaningFixture,
+    support::{START_TIME, merge_fields},
 };
 
 /// Asserts that the cleaning has one photo, and the store one object, with the expected bytes.
@@ -166,4 +166,17 @@ async fn photo_store_failure_returns_503_and_records_nothing() {
 
     response.assert_error(503, "service_unavailable");
     assert_eq!(fixture.get_owner_detail().await["photos"], json!([]));
+}
+
+#[tokio::test]
+async fn rejected_repeat_of_an_upload_keeps_the_stored_file() {
+    let fixture = CleaningFixture::create().await;
+    let (photo, file) = (fixture.build_photo("Kitchen", "after"), build_jpeg(8, 8));
+    fixture.send_file(&photo, &file).await.expect_success();
+    let invalid_photo = merge_fields(photo, json!({ "stampText": "Harbor\0Cottage" }));
+
+    let response = fixture.send_file(&invalid_photo, &file).await;
+
+    response.assert_error(422, "validation_failed");
+    assert_stored_once(&fixture, &file).await;
 }

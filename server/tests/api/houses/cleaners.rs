@@ -1,10 +1,8 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::helpers::{
-    assert_fields, collect_field, create_unassigned_cleaning, get_cleaning, get_house,
-};
-use crate::support::spawn_app;
+use super::helpers::{assert_fields, create_unassigned_cleaning, get_cleaning, get_house};
+use crate::support::{list_field_values, spawn_app};
 
 fn build_cleaner_request(display_name: &str, house_ids: &[Uuid]) -> Value {
     json!({
@@ -26,7 +24,7 @@ async fn cleaners_are_listed_by_name() {
 
     let cleaners = owner.api.list_items("/cleaners").await;
 
-    let names = collect_field(&cleaners, "displayName");
+    let names = list_field_values(&cleaners, "displayName");
     assert_eq!(names, ["Ana", "bia", "Marta"]);
 }
 

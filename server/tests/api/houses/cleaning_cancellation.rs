@@ -129,7 +129,7 @@ async fn restore_is_refused_when_sync_cancelled_the_cleaning() {
     let app = spawn_app().await;
     let tenant = app.create_tenant().await;
     let feed = TestFeed::connect(&tenant, SAME_DAY_RESERVATIONS).await;
-    feed.sync_reservations(&tenant, &[]).await;
+    feed.sync_reservations(&[]).await;
 
     let response = send_restore(&tenant, feed.cleaning_ids[0]).await;
 
@@ -143,7 +143,7 @@ async fn restore_is_refused_when_the_reservation_was_removed_since() {
     let feed = TestFeed::connect(&tenant, SAME_DAY_RESERVATIONS).await;
     let id = feed.cleaning_ids[0];
     send_cancel(&tenant, id).await.expect_success();
-    feed.sync_reservations(&tenant, &[]).await;
+    feed.sync_reservations(&[]).await;
 
     let response = send_restore(&tenant, id).await;
 

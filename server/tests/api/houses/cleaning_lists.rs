@@ -2,10 +2,10 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::helpers::{
-    collect_field, create_unassigned_cleaning, get_house_path, list_dates_by_page,
-    list_house_cleanings, send_cancel,
+    create_unassigned_cleaning, get_house_path, list_dates_by_page, list_house_cleanings,
+    send_cancel,
 };
-use crate::support::{ApiClient, Tenant, build_house_request, spawn_app};
+use crate::support::{ApiClient, Tenant, build_house_request, list_field_values, spawn_app};
 
 async fn create_cleanings(tenant: &Tenant, dates: &[&str]) {
     for date in dates {
@@ -14,7 +14,7 @@ async fn create_cleanings(tenant: &Tenant, dates: &[&str]) {
 }
 
 async fn list_dates(api: &ApiClient, path: &str) -> Vec<Value> {
-    collect_field(&api.list_items(path).await, "checkoutDate")
+    list_field_values(&api.list_items(path).await, "checkoutDate")
 }
 
 #[tokio::test]
@@ -26,7 +26,7 @@ async fn house_cleanings_start_on_the_house_local_date() {
 
     let cleanings = list_house_cleanings(&tenant).await;
 
-    let dates = collect_field(&cleanings, "checkoutDate");
+    let dates = list_field_values(&cleanings, "checkoutDate");
     assert_eq!(dates, ["2031-03-01", "2031-03-02"]);
 }
 
@@ -39,7 +39,7 @@ async fn house_cleanings_include_cancelled_ones() {
 
     let cleanings = list_house_cleanings(&tenant).await;
 
-    assert_eq!(collect_field(&cleanings, "status"), ["cancelled"]);
+    assert_eq!(list_field_values(&cleanings, "status"), ["cancelled"]);
 }
 
 #[tokio::test]

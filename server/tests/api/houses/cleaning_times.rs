@@ -92,7 +92,7 @@ async fn overridden_times_survive_a_sync() {
     let times = json!({ "checkoutTime": "13:00", "checkinTime": "09:00" });
     let overridden = send_times(&tenant, id, times).await.expect_success();
 
-    feed.sync_reservations(&tenant, RESERVATIONS).await;
+    feed.sync_reservations(RESERVATIONS).await;
 
     assert_fields(&get_cleaning(&tenant, id).await, overridden);
 }

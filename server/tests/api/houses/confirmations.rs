@@ -3,19 +3,19 @@ use uuid::Uuid;
 
 use super::{
     helpers::{
-        assert_fields, collect_field, create_answered_cleaning, create_unassigned_cleaning,
-        get_cleaning, list_house_cleanings, send_assignment, send_cancel, send_confirmation,
-        send_restore, send_times, start_cleaning,
+        assert_fields, create_answered_cleaning, create_unassigned_cleaning, get_cleaning,
+        list_house_cleanings, send_assignment, send_cancel, send_confirmation, send_restore,
+        send_times, start_cleaning,
     },
     test_feed::TestFeed,
 };
 use crate::{
     cleaning_work::finish_cleaning,
-    support::{Tenant, spawn_app},
+    support::{Tenant, list_field_values, spawn_app},
 };
 
 async fn list_statuses(tenant: &Tenant) -> Vec<Value> {
-    collect_field(&list_house_cleanings(tenant).await, "confirmationStatus")
+    list_field_values(&list_house_cleanings(tenant).await, "confirmationStatus")
 }
 
 async fn confirm_cleanings(tenant: &Tenant, cleaning_ids: &[Uuid]) {
@@ -114,7 +114,7 @@ async fn new_date_resets_the_confirmation() {
     let feed = TestFeed::connect(&tenant, &[("2031-03-02", "2031-03-06")]).await;
     confirm_cleanings(&tenant, &feed.cleaning_ids).await;
 
-    feed.sync_reservations(&tenant, &[("2031-03-02", "2031-03-07")])
+    feed.sync_reservations(&[("2031-03-02", "2031-03-07")])
         .await;
 
     let expected = json!({ "confirmationStatus": "undelivered", "dateChanged": true });

@@ -1,9 +1,9 @@
 use serde_json::{Value, json};
 
 use super::helpers::{
-    collect_field, create_unassigned_cleaning, list_events, list_house_cleanings, start_cleaning,
+    create_unassigned_cleaning, list_events, list_house_cleanings, start_cleaning,
 };
-use crate::support::{ApiResponse, Tenant, spawn_app};
+use crate::support::{ApiResponse, Tenant, list_field_values, spawn_app};
 
 async fn send_default_cleaner(tenant: &Tenant, request: Value) -> ApiResponse {
     let path = format!("/houses/{}/default-cleaner", tenant.house.id);
@@ -16,7 +16,7 @@ async fn set_default_cleaner(tenant: &Tenant, request: Value) {
 
 async fn list_cleaner_ids(tenant: &Tenant) -> Value {
     let cleanings = list_house_cleanings(tenant).await;
-    json!(collect_field(&cleanings, "cleanerId"))
+    json!(list_field_values(&cleanings, "cleanerId"))
 }
 
 #[tokio::test]

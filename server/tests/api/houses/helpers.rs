@@ -6,16 +6,11 @@ use virada_server::jobs::risk_alerts::raise_risk_alerts;
 
 use crate::{
     cleaning_work::upload_photo,
-    support::{ApiClient, ApiResponse, Tenant, TestApp, build_house_request},
+    support::{
+        ApiClient, ApiResponse, Tenant, TestApp, build_house_request, list_field_values,
+        merge_fields,
+    },
 };
-
-/// The value of `field_name` in each record.
-pub fn collect_field(records: &[Value], field_name: &str) -> Vec<Value> {
-    records
-        .iter()
-        .map(|record| record[field_name].clone())
-        .collect()
-}
 
 /// Ignores the fields of `record` that `expected_fields` lacks.
 #[track_caller]
@@ -23,14 +18,6 @@ pub fn assert_fields(record: &Value, expected_fields: Value) {
     for (name, expected) in expected_fields.as_object().unwrap() {
         assert_eq!(record.get(name), Some(expected), "{name} of {record}");
     }
-}
-
-fn merge_fields(mut request: Value, fields: Value) -> Value {
-    request
-        .as_object_mut()
-        .unwrap()
-        .extend(fields.as_object().unwrap().clone());
-    request
 }
 
 /// Creates the standard test house, with `fields` replaced.
@@ -139,7 +126,7 @@ pub async fn list_dates_by_page(api: &ApiClient, path: &str) -> Value {
     let mut page_path = path.to_owned();
     loop {
         let page = api.get(&page_path).await.expect_success();
-        pages.push(collect_field(
+        pages.push(list_field_values(
             page["items"].as_array().unwrap(),
             "checkoutDate",
         ));
@@ -154,7 +141,7 @@ pub async fn list_dates_by_page(api: &ApiClient, path: &str) -> Value {
 pub async fn list_events(api: &ApiClient) -> Vec<Value> {
     let mut notifications = api.list_items("/notifications").await;
     notifications.reverse();
-    collect_field(&notifications, "event")
+    list_field_values(&notifications, "event")
 }
 
 pub async fn get_last_payload(api: &ApiClient) -> Value {

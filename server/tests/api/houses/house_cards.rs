@@ -4,12 +4,11 @@ use wiremock::MockServer;
 
 use super::{
     helpers::{
-        assert_fields, collect_field, create_unassigned_cleaning, get_house_card, send_cancel,
-        send_new_house,
+        assert_fields, create_unassigned_cleaning, get_house_card, send_cancel, send_new_house,
     },
     test_feed::TestFeed,
 };
-use crate::support::{Tenant, build_house_request, spawn_app};
+use crate::support::{Tenant, build_house_request, list_field_values, spawn_app};
 
 const RESERVATIONS: &[(&str, &str)] = &[
     ("2031-02-27", "2031-03-01"),
@@ -54,7 +53,7 @@ async fn cards_are_sorted_by_next_cleaning_then_by_name() {
     let cards = tenant.owner.api.list_items("/houses").await;
 
     let expected_names = ["Pine Loft", "Harbor Cottage", "Birch Cabin", "Dune House"];
-    assert_eq!(collect_field(&cards, "name"), expected_names);
+    assert_eq!(list_field_values(&cards, "name"), expected_names);
 }
 
 #[tokio::test]

@@ -1,8 +1,8 @@
 use serde_json::json;
 use virada_server::domain::{house_defaults::translate_default_text, language::Language};
 
-use super::helpers::{collect_field, send_new_house};
-use crate::support::spawn_app;
+use super::helpers::send_new_house;
+use crate::support::{list_field_values, spawn_app};
 
 #[test]
 fn default_text_translates_in_both_directions() {
@@ -27,7 +27,7 @@ async fn defaults_are_in_the_owners_language() {
 
     let defaults = owner.api.get("/house-defaults").await.expect_success();
 
-    let area_names = collect_field(defaults["areas"].as_array().unwrap(), "name");
+    let area_names = list_field_values(defaults["areas"].as_array().unwrap(), "name");
     assert_eq!(
         area_names,
         ["Cozinha", "Banheiro", "Quarto", "Sala", "Área externa"]

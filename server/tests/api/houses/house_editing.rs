@@ -2,14 +2,14 @@ use serde_json::{Value, json};
 
 use super::{
     helpers::{
-        assert_fields, collect_field, get_cleaning, get_house, list_events, list_house_cleanings,
-        send_house_edit, send_times, start_cleaning,
+        assert_fields, get_cleaning, get_house, list_events, list_house_cleanings, send_house_edit,
+        send_times, start_cleaning,
     },
     test_feed::TestFeed,
 };
 use crate::{
     cleaning_work::finish_cleaning,
-    support::{Tenant, spawn_app},
+    support::{Tenant, list_field_values, spawn_app},
 };
 
 async fn edit_house(tenant: &Tenant, fields: Value) -> Value {
@@ -56,7 +56,7 @@ async fn new_default_checkout_moves_synced_and_manual_cleanings() {
 
     edit_house(&tenant, json!({ "defaultCheckout": "10:00" })).await;
 
-    let checkouts = collect_field(&list_house_cleanings(&tenant).await, "checkoutAt");
+    let checkouts = list_field_values(&list_house_cleanings(&tenant).await, "checkoutAt");
     assert_eq!(checkouts, ["2031-03-05T15:00:00Z", "2031-03-06T15:00:00Z"]);
     let events = list_events(&tenant.cleaner.api).await;
     assert_eq!(events, ["booked", "booked", "moved", "moved"]);
@@ -111,7 +111,7 @@ async fn new_time_zone_keeps_the_default_local_time() {
 
     edit_house(&tenant, json!({ "timezone": "Europe/Lisbon" })).await;
 
-    let checkouts = collect_field(&list_house_cleanings(&tenant).await, "checkoutAt");
+    let checkouts = list_field_values(&list_house_cleanings(&tenant).await, "checkoutAt");
     assert_eq!(checkouts, ["2031-03-05T11:00:00Z", "2031-03-06T11:00:00Z"]);
 }
 
@@ -140,5 +140,5 @@ async fn new_fee_applies_only_to_unfinished_cleanings() {
     edit_house(&tenant, json!({ "feeCents": 7000 })).await;
 
     let cleanings = list_house_cleanings(&tenant).await;
-    assert_eq!(collect_field(&cleanings, "feeCents"), [5000, 7000]);
+    assert_eq!(list_field_values(&cleanings, "feeCents"), [5000, 7000]);
 }

@@ -4,15 +4,15 @@ use virada_server::jobs::risk_alerts::raise_risk_alerts;
 
 use super::{
     helpers::{
-        assert_fields, collect_field, create_answered_cleaning, create_unassigned_cleaning,
-        get_house_card, get_last_payload, list_alert_reasons, run_risk_job, send_assignment,
-        send_cancel, send_confirmation, start_cleaning,
+        assert_fields, create_answered_cleaning, create_unassigned_cleaning, get_house_card,
+        get_last_payload, list_alert_reasons, run_risk_job, send_assignment, send_cancel,
+        send_confirmation, start_cleaning,
     },
     test_feed::TestFeed,
 };
 use crate::{
     cleaning_work::finish_cleaning,
-    support::{Tenant, TestApp, spawn_app},
+    support::{Tenant, TestApp, list_field_values, spawn_app},
 };
 
 /// Runs the risk job every 30 minutes until `end_instant`.
@@ -26,7 +26,7 @@ async fn run_risk_job_until(app: &TestApp, end_instant: &str) {
 
 async fn list_card_reasons(tenant: &Tenant) -> Vec<Value> {
     let card = get_house_card(tenant).await;
-    collect_field(card["risks"].as_array().unwrap(), "reason")
+    list_field_values(card["risks"].as_array().unwrap(), "reason")
 }
 
 #[tokio::test]

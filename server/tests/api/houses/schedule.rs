@@ -1,17 +1,15 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::helpers::{
-    collect_field, list_dates_by_page, list_house_cleanings, send_cancel, start_cleaning,
-};
+use super::helpers::{list_dates_by_page, list_house_cleanings, send_cancel, start_cleaning};
 use crate::{
     cleaning_work::finish_cleaning,
-    support::{Tenant, TestApp, spawn_app},
+    support::{Tenant, TestApp, list_field_values, spawn_app},
 };
 
 async fn list_schedule_field(tenant: &Tenant, field_name: &str) -> Vec<Value> {
     let cleanings = tenant.cleaner.api.list_items("/schedule").await;
-    collect_field(&cleanings, field_name)
+    list_field_values(&cleanings, field_name)
 }
 
 /// The id of the transaction that last wrote the cleaning's row.
@@ -109,7 +107,7 @@ async fn schedule_marks_only_the_returned_cleanings_as_delivered() {
     let page = tenant.cleaner.api.list_items("/schedule?limit=1").await;
 
     assert_eq!(page[0]["confirmationStatus"], "delivered");
-    let statuses = collect_field(&list_house_cleanings(&tenant).await, "confirmationStatus");
+    let statuses = list_field_values(&list_house_cleanings(&tenant).await, "confirmationStatus");
     assert_eq!(statuses, ["delivered", "undelivered"]);
 }
 

@@ -6,8 +6,8 @@ use super::requests::{
     create_purchase, get_balance, review_purchase,
 };
 use crate::{
-    reports::{CleaningFixture, collect_field, finish_without_uploads},
-    support::{START_TIME, spawn_app},
+    reports::{CleaningFixture, finish_without_uploads},
+    support::{START_TIME, collect_field, spawn_app},
 };
 
 #[tokio::test]

@@ -16,8 +16,8 @@ use super::requests::{
     create_extra_fee, create_payment, create_purchase, get_balance, review_purchase, void_entry,
 };
 use crate::{
-    reports::{finish_without_uploads, merge_fields},
-    support::{Tenant, TestApp, spawn_app},
+    reports::finish_without_uploads,
+    support::{Tenant, TestApp, merge_fields, spawn_app},
 };
 
 #[derive(Clone, Debug)]

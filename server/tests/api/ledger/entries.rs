@@ -6,8 +6,8 @@ use super::requests::{
 };
 use crate::{
     messages::spawn_app_with_fake_translator,
-    reports::{CleaningFixture, collect_field, finish_without_uploads},
-    support::spawn_app,
+    reports::{CleaningFixture, finish_without_uploads},
+    support::{collect_field, spawn_app},
 };
 
 #[tokio::test]

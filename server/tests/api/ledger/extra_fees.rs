@@ -3,8 +3,8 @@ use uuid::Uuid;
 
 use super::requests::{create_extra_fee, get_balance, list_entries, send_extra_fee, void_entry};
 use crate::{
-    reports::{CleaningFixture, collect_field},
-    support::spawn_app,
+    reports::CleaningFixture,
+    support::{collect_field, spawn_app},
 };
 
 #[tokio::test]

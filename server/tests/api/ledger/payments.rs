@@ -6,10 +6,7 @@ use super::requests::{
     build_cleaner_path, create_finished_cleaning, create_payment, get_balance, list_entries,
     send_payment, void_entry,
 };
-use crate::{
-    reports::collect_field,
-    support::{Tenant, spawn_app},
-};
+use crate::support::{Tenant, collect_field, spawn_app};
 
 #[tokio::test]
 async fn payment_is_returned_as_recorded() {

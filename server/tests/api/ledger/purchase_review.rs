@@ -3,8 +3,8 @@ use serde_json::{Value, json};
 
 use super::requests::{create_purchase, get_balance, list_entries, review_purchase, send_purchase};
 use crate::{
-    reports::{CleaningFixture, collect_field},
-    support::Tenant,
+    reports::CleaningFixture,
+    support::{Tenant, collect_field},
 };
 
 async fn list_review_payloads(tenant: &Tenant) -> Vec<Value> {

@@ -4,9 +4,8 @@ use uuid::Uuid;
 
 use super::requests::{create_purchase, review_purchase, send_purchase};
 use crate::{
-    cleaning_work::upload_photo,
-    messages::spawn_app_with_fake_translator,
-    reports::{CleaningFixture, collect_field},
+    cleaning_work::upload_photo, messages::spawn_app_with_fake_translator,
+    reports::CleaningFixture, support::collect_field,
 };
 
 #[tokio::test]

@@ -2,8 +2,8 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::{
-    reports::{finish_without_uploads, merge_fields},
-    support::{ApiResponse, START_TIME, Tenant, get_id},
+    reports::finish_without_uploads,
+    support::{ApiResponse, START_TIME, Tenant, get_id, merge_fields},
 };
 
 /// The path of a resource under the tenant's cleaner.

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
-use super::{build_thread_path, collect_field, create_participants, remove_cleaner, send_message};
-use crate::support::spawn_app;
+use super::{build_thread_path, create_participants, remove_cleaner, send_message};
+use crate::support::{collect_field, spawn_app};
 
 fn collect_texts(page: &Value) -> Value {
     collect_field(page["items"].as_array().unwrap(), "text")

@@ -48,8 +48,3 @@ async fn remove_cleaner(owner: &TestOwner, cleaner: &TestCleaner) {
         .await
         .expect_success();
 }
-
-/// The `field_name` of each item, as a JSON array.
-fn collect_field(items: &[Value], field_name: &str) -> Value {
-    items.iter().map(|item| item[field_name].clone()).collect()
-}

@@ -2,8 +2,8 @@ use jiff::SignedDuration;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{build_thread_path, collect_field, create_participants, send_message};
-use crate::support::{ApiClient, START_TIME, TestCleaner, get_id, spawn_app};
+use super::{build_thread_path, create_participants, send_message};
+use crate::support::{ApiClient, START_TIME, TestCleaner, collect_field, get_id, spawn_app};
 
 async fn mark_thread_read(reader: &ApiClient, cleaner: &TestCleaner) {
     let path = format!("{}/read", build_thread_path(cleaner));

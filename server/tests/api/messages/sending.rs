@@ -3,10 +3,10 @@ use std::sync::Arc;
 use serde_json::{Value, json};
 
 use super::{
-    FakeTranslator, build_message_request, build_thread_path, collect_field, create_participants,
-    remove_cleaner, send_message, spawn_app_with_fake_translator,
+    FakeTranslator, build_message_request, build_thread_path, create_participants, remove_cleaner,
+    send_message, spawn_app_with_fake_translator,
 };
-use crate::support::{START_TIME, spawn_app};
+use crate::support::{START_TIME, collect_field, spawn_app};
 
 #[tokio::test]
 async fn owner_message_reaches_the_cleaner_with_its_translation() {

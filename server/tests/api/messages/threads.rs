@@ -1,7 +1,7 @@
 use serde_json::json;
 
-use super::{collect_field, create_participants, remove_cleaner, send_message};
-use crate::support::spawn_app;
+use super::{create_participants, remove_cleaner, send_message};
+use crate::support::{collect_field, spawn_app};
 
 #[tokio::test]
 async fn thread_has_the_last_message_and_the_unread_count() {

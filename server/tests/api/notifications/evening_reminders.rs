@@ -3,10 +3,15 @@ use uuid::Uuid;
 use virada_server::{
     domain::enums::NotificationEvent, jobs::evening_reminders::create_evening_reminders,
 };
-use wiremock::{Mock, MockServer, ResponseTemplate, matchers::any};
 
 use super::delivery_app::{DeliveryApp, spawn_delivery_app};
-use crate::support::{build_house_request, get_id};
+use crate::{
+    calendars::{
+        TestConnection,
+        feeds::{FeedServer, build_reservation},
+    },
+    support::build_house_request,
+};
 
 /// Runs the job at `instant`, and returns all of the cleaner's reminders.
 async fn run_job_at(app: &DeliveryApp, instant: &str) -> Vec<Value> {
@@ -21,20 +26,6 @@ async fn spawn_app_with_cleaning(date: &str) -> DeliveryApp {
     let app = spawn_delivery_app().await;
     app.tenant.create_cleaning(date).await;
     app
-}
-
-async fn serve_reservation(feed_server: &MockServer, checkout_date: &str) {
-    let feed = format!(
-        "BEGIN:VCALENDAR\r\nBEGIN:VEVENT\r\nUID:1\r\nSUMMARY:Reserved\r\n\
-         DTSTART;VALUE=DATE:20310302\r\nDTEND;VALUE=DATE:{checkout_date}\r\n\
-         END:VEVENT\r\nEND:VCALENDAR\r\n"
-    );
-    feed_server.reset().await;
-    let response = ResponseTemplate::new(200).set_body_string(feed);
-    Mock::given(any())
-        .respond_with(response)
-        .mount(feed_server)
-        .await;
 }
 
 #[tokio::test]
@@ -182,16 +173,13 @@ async fn cleaning_assigned_during_the_evening_is_still_reminded() {
 
 #[tokio::test]
 async fn cleaning_moved_to_another_date_is_reminded_again() {
-    let (app, feed_server) = (spawn_delivery_app().await, MockServer::start().await);
-    let api = &app.tenant.owner.api;
-    serve_reservation(&feed_server, "20310305").await;
-    let path = format!("/houses/{}/calendar-connections", app.tenant.house.id);
-    let request = json!({ "id": Uuid::new_v4(), "kind": "ical", "feedUrl": feed_server.uri() });
-    let connection_id = get_id(&api.post(&path, &request).await.expect_success());
+    let app = spawn_delivery_app().await;
+    let feed_server = FeedServer::start(&[build_reservation("a", "03-02", "03-05")]).await;
+    let connection = TestConnection::create(&app.tenant, feed_server).await;
     run_job_at(&app, "2031-03-04T19:00:00-05:00").await;
-    serve_reservation(&feed_server, "20310306").await;
-    let sync_path = format!("/calendar-connections/{connection_id}/sync");
-    api.post(&sync_path, &json!({})).await.expect_success();
+    connection
+        .sync_events(&[build_reservation("a", "03-02", "03-06")])
+        .await;
 
     let reminders = run_job_at(&app, "2031-03-05T19:00:00-05:00").await;
 

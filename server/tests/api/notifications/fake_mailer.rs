@@ -3,7 +3,7 @@ use std::sync::atomic::{AtomicBool, Ordering};
 use async_trait::async_trait;
 use virada_server::{domain::notification_text::Email, integrations::mailer::Mailer};
 
-use super::recorder::Recorder;
+use crate::support::Recorder;
 
 /// Records emails in memory.
 #[derive(Default)]

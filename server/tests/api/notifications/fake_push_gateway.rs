@@ -8,7 +8,7 @@ use virada_server::{
     integrations::push_gateway::{PushGateway, PushMessage, PushReceipt},
 };
 
-use super::recorder::Recorder;
+use crate::support::Recorder;
 
 #[derive(Clone, Copy, Default)]
 pub enum PushBehavior {

@@ -5,7 +5,7 @@ use tokio::{
     net::{TcpListener, TcpStream},
 };
 
-use super::recorder::Recorder;
+use crate::support::Recorder;
 
 pub const ACCEPT_REPLY: &str = "250 Queued\r\n";
 pub const NO_REPLY: &str = "";

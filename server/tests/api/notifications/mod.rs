@@ -11,7 +11,6 @@ mod push_delivery;
 mod push_retries;
 mod push_summaries;
 mod push_tokens;
-mod recorder;
 mod scheduler;
 mod smtp_client;
 mod text;

@@ -1,9 +1,8 @@
 use serde_json::{Value, json};
-use uuid::Uuid;
-use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
 use super::fixture::CleaningFixture;
 use crate::{
+    calendars::{TestConnection, feeds::FeedServer},
     messages::spawn_app_with_fake_translator,
     support::{Tenant, get_id, spawn_app},
 };
@@ -22,19 +21,9 @@ END:VCALENDAR
 ";
 
 async fn connect_airbnb_feed(tenant: &Tenant) {
-    let server = MockServer::start().await;
-    Mock::given(method("GET"))
-        .respond_with(ResponseTemplate::new(200).set_body_string(AIRBNB_FEED))
-        .mount(&server)
-        .await;
-    let path = format!("/houses/{}/calendar-connections", tenant.house.id);
-    let request = json!({ "id": Uuid::new_v4(), "kind": "ical", "feedUrl": server.uri() });
-    tenant
-        .owner
-        .api
-        .post(&path, &request)
-        .await
-        .expect_success();
+    let server = FeedServer::start(&[]).await;
+    server.serve_body(AIRBNB_FEED).await;
+    TestConnection::create(tenant, server).await;
 }
 
 #[tokio::test]

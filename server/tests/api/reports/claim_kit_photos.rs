@@ -1,8 +1,11 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{CleaningFixture, collect_field, finish_without_uploads};
-use crate::{cleaning_work::upload_photo, support::get_id};
+use super::fixture::{CleaningFixture, finish_without_uploads};
+use crate::{
+    cleaning_work::upload_photo,
+    support::{collect_field, get_id},
+};
 
 impl CleaningFixture {
     async fn upload_area_photo(&self, cleaning_id: Uuid, area_name: &str, phase: &str) -> Uuid {

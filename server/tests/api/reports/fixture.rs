@@ -3,7 +3,8 @@ use uuid::Uuid;
 use virada_server::jobs::translations::translate_pending_texts;
 
 use crate::support::{
-    ApiClient, ApiResponse, START_TIME, Tenant, TestApp, TestCleaner, get_id, spawn_app,
+    ApiClient, ApiResponse, START_TIME, Tenant, TestApp, TestCleaner, get_id, merge_fields,
+    spawn_app,
 };
 
 /// A running server with one tenant, whose cleaner has a cleaning today.
@@ -11,21 +12,6 @@ pub struct CleaningFixture {
     pub app: TestApp,
     pub tenant: Tenant,
     pub cleaning_id: Uuid,
-}
-
-/// Returns `base` with its fields replaced by those of `overrides`.
-pub fn merge_fields(mut base: Value, overrides: Value) -> Value {
-    for (name, value) in overrides.as_object().unwrap() {
-        base[name] = value.clone();
-    }
-    base
-}
-
-pub fn collect_field(records: &[Value], field_name: &str) -> Value {
-    records
-        .iter()
-        .map(|record| record[field_name].clone())
-        .collect()
 }
 
 pub fn build_report_request(overrides: Value) -> Value {

@@ -1,10 +1,10 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{CleaningFixture, build_report_request, collect_field};
+use super::fixture::{CleaningFixture, build_report_request};
 use crate::{
     messages::spawn_app_with_fake_translator,
-    support::{START_TIME, build_house_request, get_id},
+    support::{START_TIME, build_house_request, collect_field, get_id},
 };
 
 async fn update_report(fixture: &CleaningFixture, report_id: Uuid, changes: Value) -> Value {

@@ -7,4 +7,4 @@ mod submission;
 mod summarizer;
 mod supply_flags;
 
-pub use fixture::{CleaningFixture, collect_field, finish_without_uploads, merge_fields};
+pub use fixture::{CleaningFixture, finish_without_uploads};

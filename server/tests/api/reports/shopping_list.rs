@@ -1,10 +1,10 @@
 use serde_json::json;
 use uuid::Uuid;
 
-use super::fixture::{CleaningFixture, collect_field, merge_fields};
+use super::fixture::CleaningFixture;
 use crate::{
     messages::spawn_app_with_fake_translator,
-    support::{ApiResponse, TestOwner, build_house_request, get_id},
+    support::{ApiResponse, TestOwner, build_house_request, collect_field, get_id, merge_fields},
 };
 
 async fn add_item(owner: &TestOwner, house_id: Uuid, item: &str) -> ApiResponse {

@@ -1,8 +1,11 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{CleaningFixture, build_report_request, collect_field};
-use crate::{cleaning_work::upload_photo, support::START_TIME};
+use super::fixture::{CleaningFixture, build_report_request};
+use crate::{
+    cleaning_work::upload_photo,
+    support::{START_TIME, collect_field},
+};
 
 #[tokio::test]
 async fn report_is_stored_with_its_answers() {

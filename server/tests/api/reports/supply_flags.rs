@@ -2,7 +2,8 @@
 
 use serde_json::{Value, json};
 
-use super::fixture::{CleaningFixture, build_flag_request, collect_field};
+use super::fixture::{CleaningFixture, build_flag_request};
+use crate::support::collect_field;
 
 async fn collect_flag_field(fixture: &CleaningFixture, field_name: &str) -> Value {
     collect_field(&fixture.list_as_owner("/supply-flags").await, field_name)

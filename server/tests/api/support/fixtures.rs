@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::{ApiClient, TestApp};
 
 /// "Olivia Hart": English, USD.
+#[derive(Clone)]
 pub struct TestOwner {
     pub id: Uuid,
     pub email: String,

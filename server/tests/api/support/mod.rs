@@ -1,10 +1,21 @@
 mod api_client;
 mod fake_clock;
 mod fixtures;
+mod json_fields;
+mod locks;
+mod populated_tenant;
+mod recorder;
+mod server_process;
+pub mod stored_data;
 mod test_app;
 mod test_database;
 
 pub use api_client::{ApiClient, ApiResponse};
 pub use fake_clock::FakeClock;
 pub use fixtures::{Tenant, TestCleaner, TestHouse, TestOwner, build_house_request, get_id};
+pub use json_fields::{collect_field, list_field_values, merge_fields};
+pub use locks::wait_for_blocked_statements;
+pub use populated_tenant::PopulatedTenant;
+pub use recorder::Recorder;
+pub use server_process::ServerProcess;
 pub use test_app::{START_TIME, TestApp, spawn_app, spawn_app_with};
