@@ -3,10 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { dropRequest } from "./support/interceptors";
 import { listDoneItemIds } from "./support/records";
 import {
+  openCleaningRun,
   pressButton,
   pressElement,
   renderApp,
-  renderCleanerApp,
   setUpSignedInPhone,
 } from "./support/renderApp";
 import { advanceTime, runAndSettle } from "./support/time";
@@ -22,14 +22,8 @@ describe("a render error", () => {
     consoleSpy.mockRestore();
   };
 
-  const openCleaning = async () => {
-    const setup = await renderCleanerApp();
-    await pressButton(t("schedule.start"));
-    return setup;
-  };
-
   test("shows the crash screen and is reported", async () => {
-    const { server, phone } = await openCleaning();
+    const { server, phone } = await openCleaningRun();
 
     await causeRenderError(server);
 
@@ -38,7 +32,7 @@ describe("a render error", () => {
   });
 
   test("is recovered from by reopening the app's screens", async () => {
-    const { server } = await openCleaning();
+    const { server } = await openCleaningRun();
     await causeRenderError(server);
 
     await pressButton(t("crash.restart"));
@@ -47,7 +41,7 @@ describe("a render error", () => {
   });
 
   test("does not stop the queue", async () => {
-    const { server } = await openCleaning();
+    const { server } = await openCleaningRun();
     const restoreServer = server.interceptRequests(/ticks/, dropRequest);
     await pressElement("checkbox", "Sink");
     await causeRenderError(server);

@@ -16,7 +16,7 @@ export const createFakeDisk = () => {
     tokens,
     files,
 
-    listKeys: (prefix) => [...items.keys()].filter((key) => key.startsWith(prefix)),
+    listKeys: (prefix) => [...items.keys()].filter((key) => key.startsWith(prefix)).sort(),
 
     /** Returns the file's URI. */
     createTemporaryFile: (content) => {

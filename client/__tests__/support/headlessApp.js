@@ -22,12 +22,12 @@ const AllSessionEffects = () =>
     </SessionProvider>
   ));
 
-const Providers = ({ context, children }) => (
+const Providers = ({ context, effects, children }) => (
   <AppContext value={context}>
     <I18nextProvider i18n={context.i18n}>
       <QueryClientProvider client={context.queryClient}>
         <SessionProvider>{children}</SessionProvider>
-        <AllSessionEffects />
+        {effects}
       </QueryClientProvider>
     </I18nextProvider>
   </AppContext>
@@ -48,16 +48,18 @@ export const launchHeadlessApp = async (phone) => {
   let hooks;
   let stopListeners;
 
-  const mountHook = (useHook) => {
+  const mountHook = (useHook, effects) => {
     const { context } = app;
-    return renderHook(useHook, { wrapper: (props) => <Providers context={context} {...props} /> });
+    return renderHook(useHook, {
+      wrapper: (props) => <Providers context={context} effects={effects} {...props} />,
+    });
   };
 
   const app = {
     launch: async () => {
       app.context = createAppContext(phone.createServices());
       await app.context.loadState();
-      hooks = mountHook(useCleanerScreens);
+      hooks = mountHook(useCleanerScreens, <AllSessionEffects />);
       stopListeners = await runAndSettle(app.context.startListeners);
     },
 

@@ -4,8 +4,9 @@ import App from "../../src/App";
 import { createAppContext } from "../../src/stores/createAppContext";
 import { createFakePhone } from "./fakePhone";
 import { createFakeServer } from "./fakeServer";
-import { CLEANER_ID } from "./records";
+import { buildCleaning, CLEANER_ID } from "./records";
 import { runAndSettle } from "./time";
+import { t } from "./translations";
 
 export const renderApp = async (phone, extraServices) => {
   render(<App services={{ ...phone.createServices(), ...extraServices }} />);
@@ -42,3 +43,10 @@ export const pressElement = (role, name) => {
 };
 
 export const pressButton = (name) => pressElement("button", name);
+
+/** Renders the whole app and opens the Cleaning Run. `overrides` go to `buildCleaning`. */
+export const openCleaningRun = async (overrides) => {
+  const setup = await renderCleanerApp({ cleanings: [buildCleaning(overrides)] });
+  await pressButton(t("schedule.start"));
+  return setup;
+};

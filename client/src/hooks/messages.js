@@ -1,4 +1,5 @@
 import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { invalidateResources } from "../services/queryClient";
 import { removeById, upsertById } from "../utils/collections";
@@ -39,6 +40,14 @@ export const useOutbox = (cleanerId) => {
   const queryClient = useQueryClient();
   const [unsentMessages = [], setUnsentMessages] = useDraft(`outbox:${cleanerId}`);
   const discardMessage = ({ id }) => setUnsentMessages((messages = []) => removeById(messages, id));
+
+  // A message whose response was lost is acknowledged by a refetch of the thread.
+  const sentMessages = useMessages(cleanerId).data?.items ?? [];
+  useEffect(() => {
+    unsentMessages
+      .filter(({ id }) => sentMessages.some((message) => message.id === id))
+      .forEach(discardMessage);
+  });
 
   const mutationKey = [sessionId, "sendMessage", cleanerId];
   const { mutate: sendMessage } = useMutation({

@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 
 import { useAppContext } from "./appContext";
-import { useReportError } from "./feedback";
 import { useSessionMutation, useSessionQuery } from "./sessionQueries";
 import { useSession, useSessions } from "./sessions";
 
@@ -11,15 +10,14 @@ const getProfileApi = ({ role, api }) => (role === "owner" ? api.accounts : api.
 export const useProfileSync = () => {
   const { sessionStore, preferenceStore } = useAppContext();
   const session = useSession();
-  const reportError = useReportError();
   const { data: profile } = useSessionQuery(["profile"], () => getProfileApi(session).getProfile());
 
   useEffect(() => {
     if (!profile || profile === session.profile) return;
     if (profile.language !== session.profile.language)
       preferenceStore.setState({ language: profile.language });
-    sessionStore.getState().updateSession(session.id, { profile }).catch(reportError);
-  }, [profile, session, sessionStore, preferenceStore, reportError]);
+    sessionStore.getState().updateSession(session.id, { profile });
+  }, [profile, session, sessionStore, preferenceStore]);
 };
 
 export const useUpdateOwner = () =>

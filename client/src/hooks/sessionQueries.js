@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQueries, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { applyOptimisticUpdate } from "../services/optimisticUpdates";
 import { invalidateResources } from "../services/queryClient";
 import { useSession, useSessions } from "./sessions";
 
@@ -50,13 +51,6 @@ export const useQueryPerSession = (key, fetchData) => {
   };
 };
 
-const applyOptimisticUpdate = async (queryClient, queryKey, updateData) => {
-  await queryClient.cancelQueries({ queryKey });
-  const previousData = queryClient.getQueryData(queryKey);
-  queryClient.setQueryData(queryKey, (data) => data && updateData(data));
-  return () => queryClient.setQueryData(queryKey, previousData);
-};
-
 /**
  * Sends a write and then refetches the session's queries that read `resources`. `optimistic` is
  * `{key, updateData(data, variables)}`: a change that shows at once and is undone on failure.
@@ -67,19 +61,18 @@ export const runMutation = async (
   { resources, sendRequest, optimistic },
   variables,
 ) => {
-  const rollBack =
+  const settleUpdate =
     optimistic &&
     (await applyOptimisticUpdate(queryClient, [session.id, ...optimistic.key], (data) =>
       optimistic.updateData(data, variables),
     ));
-  try {
-    const response = await sendRequest(session.api, variables);
-    await invalidateResources(queryClient, session.id, resources);
-    return response;
-  } catch (error) {
-    rollBack?.();
+  const response = await sendRequest(session.api, variables).catch((error) => {
+    settleUpdate?.(false);
     throw error;
-  }
+  });
+  settleUpdate?.(true);
+  await invalidateResources(queryClient, session.id, resources);
+  return response;
 };
 
 /** Returns `runMutation` as a function of its variables, in the caller's session. */

@@ -15,6 +15,7 @@ import { startListeners } from "./startListeners";
 /** Builds the stores, the queue and the query client from the entry point's `services`. */
 export const createAppContext = (services) => {
   const { storage, tokenStore, photoFiles, crypto, crashReporter } = services;
+  const onError = crashReporter.recordError;
   const phoneLanguage = getLocales()[0].languageCode === "pt" ? "pt-BR" : "en";
   const i18n = createI18n(phoneLanguage);
   const formatters = Object.fromEntries(
@@ -22,8 +23,8 @@ export const createAppContext = (services) => {
   );
   const queryClient = createQueryClient();
 
-  const preferenceStore = createPreferenceStore(storage, phoneLanguage);
-  const draftStore = createDraftStore(storage);
+  const preferenceStore = createPreferenceStore({ storage, onError }, phoneLanguage);
+  const draftStore = createDraftStore({ storage, onError });
   const queueStore = createStore(() => ({ entries: [] }));
   const toastStore = createStore(() => ({ toast: null }));
   // `resumeCount` increases at each reconnect and each return to the foreground.
@@ -36,14 +37,14 @@ export const createAppContext = (services) => {
   };
   const createSessionApi = (token) =>
     createApi({ ...apiOptions, token, onUnauthorized: () => sessionActions.expireSession(token) });
-  const sessionStore = createSessionStore({ storage, tokenStore, createSessionApi });
+  const sessionStore = createSessionStore({ storage, tokenStore, createSessionApi, onError });
   const findSession = (id) => sessionStore.getState().sessions.find((session) => session.id === id);
 
   const offlineCache = createOfflineCache({
     queryClient,
     storage,
     isCleanerSession: (id) => findSession(id)?.role === "cleaner",
-    onError: crashReporter.recordError,
+    onError,
   });
   const queue = createOperationQueue({
     storage,
@@ -52,7 +53,7 @@ export const createAppContext = (services) => {
     findApi: (sessionId) => findSession(sessionId)?.api,
     onAcknowledged: offlineCache.commitOperation,
     onChange: (entries) => queueStore.setState({ entries }),
-    onError: crashReporter.recordError,
+    onError,
   });
 
   const stores = { preferenceStore, draftStore, queueStore, toastStore, deviceStore, sessionStore };

@@ -17,7 +17,7 @@ const FORMAT_VERSION = 1;
  */
 
 /** One owner's session, or one session for each owner that a cleaner works for. */
-export const createSessionStore = ({ storage, tokenStore, createSessionApi }) =>
+export const createSessionStore = ({ storage, tokenStore, createSessionApi, onError }) =>
   createStore((set, get) => {
     const attachApi = (record, token) => ({ ...record, token, api: createSessionApi(token) });
 
@@ -31,10 +31,9 @@ export const createSessionStore = ({ storage, tokenStore, createSessionApi }) =>
         profile,
         linkTokenHash,
       }));
-      return storage.setItem(
-        STORAGE_KEY,
-        JSON.stringify({ version: FORMAT_VERSION, records, expiredSession }),
-      );
+      const json = JSON.stringify({ version: FORMAT_VERSION, records, expiredSession });
+      // On a full disk, signing out must still delete the token, and signing in must still upload.
+      return storage.setItem(STORAGE_KEY, json).catch(onError);
     };
 
     return {

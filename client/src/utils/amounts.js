@@ -1,5 +1,5 @@
 const CURRENCY_PREFIX = /^([a-z]{0,2}[$€£]|[a-z]{3})\s*/i;
-const CURRENCY_SUFFIX = /\s*([$€£]|usd|brl|eur|gbp|reais)$/i;
+const CURRENCY_SUFFIX = /\s*([a-z]{0,2}[$€£]|usd|brl|eur|gbp|reais)$/i;
 const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Each has thousands separators, and a decimal separator that differs from them.

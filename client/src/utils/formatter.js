@@ -32,7 +32,11 @@ export const createFormatter = (language, t) => {
   const formatZoneLabel = (instant, timeZone) => {
     const zonedTime = toMoment(instant, timeZone);
     if (zonedTime.utcOffset() === toMoment(instant).utcOffset()) return "";
-    return zonedTime.format("z").replace(/^([+-])0?/, "GMT$1");
+    // A zone without an abbreviation is named by its offset: "-03" or "+0530".
+    return zonedTime
+      .format("z")
+      .replace(/(\d\d)(\d\d)/, "$1:$2")
+      .replace(/^([+-])0?/, "GMT$1");
   };
 
   /** "11:00 AM EST" */

@@ -4,6 +4,8 @@ import { createIdleTimeout } from "../../utils/idleTimeout";
 
 // The server sends a keep-alive comment every 15 s.
 const IDLE_TIMEOUT_MS = 45_000;
+// Each connection refetches everything, so one that a proxy closes at once must also back off.
+const STABLE_CONNECTION_MS = 10_000;
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
@@ -17,10 +19,7 @@ export const openEventStream = ({ source, streamFetch, onResourceChange, onUnaut
   let reconnectTimer;
   let idleTimeout;
 
-  const handleEvent = ({ data }) => {
-    reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
-    onResourceChange(JSON.parse(data).resource);
-  };
+  const handleEvent = ({ data }) => onResourceChange(JSON.parse(data).resource);
 
   const readStream = async () => {
     const headers = { ...source.headers, Accept: "text/event-stream" };
@@ -28,11 +27,14 @@ export const openEventStream = ({ source, streamFetch, onResourceChange, onUnaut
     if (response.status === 401) onUnauthorized();
     if (!response.ok) return;
 
+    const connectedAt = Date.now();
     const parser = createParser({ onEvent: handleEvent });
     const decoder = new TextDecoder();
     const reader = response.body.getReader();
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       idleTimeout.restart();
+      if (Date.now() - connectedAt >= STABLE_CONNECTION_MS)
+        reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   };
