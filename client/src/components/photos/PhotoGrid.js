@@ -18,10 +18,9 @@ const PhotoGrid = ({ photos, timeZone, editableCleaningId, children }) => {
     ...photos.filter(({ phase }) => phase !== "before"),
   ];
   const describePhoto = ({ phase, takenAt }) =>
-    joinDetails(
-      t(`photos.phases.${phase}`),
-      takenAt ? formatTime(takenAt, timeZone) : t("photos.expected"),
-    );
+    takenAt
+      ? joinDetails(t(`photos.phases.${phase}`), formatTime(takenAt, timeZone))
+      : t("photos.expected");
 
   return (
     <TileGrid>

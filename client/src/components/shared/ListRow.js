@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../styles/theme";
 import AppText from "./AppText";
-import Column from "./Column";
 import Icon from "./Icon";
 import Row from "./Row";
 import Touchable from "./Touchable";
@@ -32,20 +31,22 @@ const ListRow = ({
       {...containerProps}
     >
       {leading}
-      <Column isFlexible>
-        <Row gap={6}>
-          <AppText variant="strong" numberOfLines={4} style={[styles.title, titleStyle]}>
-            {title}
-          </AppText>
-          {titleTrailing}
-        </Row>
-        {Boolean(subtitle) && (
-          <AppText variant="detail" numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
-      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Row gap={6}>
+            <AppText variant="strong" numberOfLines={6} style={[styles.title, titleStyle]}>
+              {title}
+            </AppText>
+            {titleTrailing}
+          </Row>
+          {Boolean(subtitle) && (
+            <AppText variant="detail" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing ?? (onPress && <Icon name="chevron-right" />)}
+      </View>
     </Container>
   );
 };
@@ -59,6 +60,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  // `trailing` wraps below the text when it would leave the text narrower than this.
+  text: { flexGrow: 1, flexBasis: 112 },
   title: { flex: 1 },
   highlighted: { backgroundColor: colors.primary[50] },
 });

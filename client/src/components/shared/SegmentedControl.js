@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.neutral[200],
   },
   target: { minHeight: sizes.touchTarget, padding: spacing.xs },
-  flexible: { flex: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: "center", padding: spacing.xs, borderRadius: radii.sm },
   pill: { borderRadius: radii.pill },
   wide: { paddingHorizontal: 14 },

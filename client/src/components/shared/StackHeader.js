@@ -29,7 +29,7 @@ const StackHeader = ({ title, subtitle, action }) => {
             </AppText>
           )}
           {Boolean(subtitle) && (
-            <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
               {subtitle}
             </AppText>
           )}
