@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   BackHandler,
@@ -24,6 +24,7 @@ import IconButton from "../IconButton";
 import Row from "../Row";
 
 const DISMISS_DISTANCE = 80;
+const DOUBLE_TAP_MS = 300;
 const SLIDE_IN = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 120 }] } },
   animationDuration: 180,
@@ -35,6 +36,7 @@ const Sheet = ({ title, message, footer, hasOwnList, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [openTime] = useState(Date.now);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -58,6 +60,8 @@ const Sheet = ({ title, message, footer, hasOwnList, onClose, children }) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The second tap of a double tap would close the sheet or press its button.
+      onStartShouldSetResponderCapture={() => Date.now() - openTime < DOUBLE_TAP_MS}
       style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
     >
       <Pressable
