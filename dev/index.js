@@ -5,7 +5,6 @@ import Constants from "expo-constants";
 import { use } from "react";
 import { Platform } from "react-native";
 import App from "virada-client/src/App";
-import { createDeviceServices } from "virada-client/src/services/device/createDeviceServices";
 
 import { DEV_PORTS } from "./ports.js";
 import { createBrowserServices } from "./standIns/createBrowserServices.js";
@@ -13,6 +12,10 @@ import { createBrowserServices } from "./standIns/createBrowserServices.js";
 const crashReporter = { recordError: console.error, setRole: () => {} };
 
 const createPhoneServices = async () => {
+  // Loaded here, because expo-notifications warns when a browser loads it.
+  const {
+    createDeviceServices,
+  } = require("virada-client/src/services/device/createDeviceServices");
   // A phone reaches the API on the computer that serves its bundle.
   const [hostname] = Constants.expoConfig.hostUri.split(":");
   const services = createDeviceServices({

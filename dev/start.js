@@ -82,6 +82,10 @@ const runDevelopmentStack = async () => {
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit());
 
 runDevelopmentStack().catch((error) => {
-  console.error(error.message);
+  console.error(
+    error.code === "EADDRINUSE"
+      ? `Port ${error.port} is in use. Is \`npm run dev\` already running?`
+      : error.message,
+  );
   process.exit(1);
 });
