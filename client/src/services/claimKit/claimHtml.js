@@ -3,7 +3,7 @@ import escapeHtml from "escape-html";
 import { formatStampTime } from "../../utils/dates";
 import { listReportAnswers } from "../../utils/reports";
 import { findTranslation, joinDetails } from "../../utils/text";
-import { CLAIM_STYLESHEET } from "./claimStylesheet";
+import { buildClaimStylesheet } from "./claimStylesheet";
 
 /** Every text in the document passes through this function, which escapes it. */
 const renderText = (tag, text, className = "") =>
@@ -71,7 +71,7 @@ export const buildClaimHtml = (kit, photos, { t, formatter, language }) => {
 
   return `<!doctype html>
 <html lang="${language}">
-  <head><meta charset="utf-8">${renderText("title", t("claimDocument.title"))}<style>${CLAIM_STYLESHEET}</style></head>
+  <head><meta charset="utf-8">${renderText("title", t("claimDocument.title"))}<style>${buildClaimStylesheet(report.id)}</style></head>
   <body>
     <header>
       ${renderText("h1", t("claimDocument.title"))}
