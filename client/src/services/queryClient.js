@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
-const CLEANING_RESOURCES = [
+const OFFLINE_COPY_RESOURCES = [
   "cleanings",
   "cleaners",
   "houses",
@@ -8,9 +8,6 @@ const CLEANING_RESOURCES = [
   "todos",
   "todo_instances",
   "reports",
-  "purchases",
-  "supply_flags",
-  "extra_fees",
   "translations",
 ];
 const CLEANING_LIST_RESOURCES = ["cleanings", "cleaners", "houses", "todo_instances"];
@@ -23,7 +20,16 @@ export const RESOURCES_BY_QUERY_NAME = {
   calendarConnections: ["calendar_connections"],
   claimKit: ["reports", "photos", "translations"],
   cleaners: ["cleaners"],
-  cleaning: [...CLEANING_RESOURCES, "checklist_ticks", "photos", "cleaning_notes", "late_work"],
+  cleaning: [
+    ...OFFLINE_COPY_RESOURCES,
+    "checklist_ticks",
+    "photos",
+    "cleaning_notes",
+    "late_work",
+    "purchases",
+    "supply_flags",
+    "extra_fees",
+  ],
   house: ["houses"],
   houseCleanings: CLEANING_LIST_RESOURCES,
   houseDefaults: ["owners"],
@@ -49,7 +55,7 @@ export const RESOURCES_BY_QUERY_NAME = {
   reports: ["reports", "translations"],
   reportSummary: [],
   // A refetch of the schedule also refreshes the offline copies of its cleanings.
-  schedule: CLEANING_RESOURCES,
+  schedule: OFFLINE_COPY_RESOURCES,
   supplyFlags: ["supply_flags", "houses", "translations"],
   threads: ["messages", "cleaners"],
   todos: ["todos", "todo_instances", "cleanings"],

@@ -128,3 +128,13 @@ test("sending a backlog on a weak signal does not download the cleaning once per
   expect(listDoneItemIds(app.getCleaning())).toEqual(itemIds);
   expect(countDownloads() - initialCount).toBeLessThanOrEqual(8);
 });
+
+test("flagging a supply does not download the other cleanings again", async () => {
+  const cleanings = [buildCleaning(), buildFutureCleaning(2)];
+  const { app, server } = await setUpCleaner({ cleanings });
+  const initialCount = server.listRequests(/in-2-days/).length;
+
+  await app.enqueueOperation("supplyFlag", { id: "flag-1", item: "Soap", needed: true });
+
+  expect(server.listRequests(/in-2-days/)).toHaveLength(initialCount);
+});
