@@ -7,15 +7,13 @@ const { createBaseConfig } = require("./config/baseConfig");
 // Universal links work only over https, from the root of a host.
 const HTTPS_ORIGIN_PATTERN = /^https:\/\/[^\s/?#@]+\/?$/;
 
-const readBuildSettings = () => {
-  const {
-    PUBLIC_URL = "",
-    APPLICATION_ID = "app.virada",
-    BUILD_NUMBER = "1",
-    GOOGLE_SERVICES_JSON = "./google-services.json",
-    GOOGLE_SERVICES_PLIST = "./GoogleService-Info.plist",
-  } = process.env;
-
+const readBuildSettings = ({
+  PUBLIC_URL = "",
+  APPLICATION_ID = "app.virada",
+  BUILD_NUMBER = "1",
+  GOOGLE_SERVICES_JSON = "./google-services.json",
+  GOOGLE_SERVICES_PLIST = "./GoogleService-Info.plist",
+}) => {
   const errors = [];
   if (!HTTPS_ORIGIN_PATTERN.test(PUBLIC_URL)) {
     errors.push(`PUBLIC_URL ("${PUBLIC_URL}") must be the server's https URL, without a path`);
@@ -42,7 +40,7 @@ const readBuildSettings = () => {
 };
 
 module.exports = () => {
-  const { publicUrl, applicationId, buildNumber, firebaseFiles } = readBuildSettings();
+  const { publicUrl, applicationId, buildNumber, firebaseFiles } = readBuildSettings(process.env);
   const baseConfig = createBaseConfig({ applicationId, assetDirectory: "./assets" });
 
   return {

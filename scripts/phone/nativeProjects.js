@@ -81,7 +81,7 @@ const checkIosProject = (directory) => {
   );
 };
 
-/** Prebuild rewrites package.json, ios/ and android/, so it runs on a copy in `outputDirectory`. */
+/** Prebuild overwrites ios/ and android/, so it runs on a copy in `outputDirectory`. */
 export const checkNativeProjects = (outputDirectory) => {
   for (const path of PREBUILD_INPUTS) {
     cpSync(join(ROOT_DIRECTORY, path), join(outputDirectory, path), { recursive: true });
