@@ -70,7 +70,7 @@ async fn reassignment_hides_the_entry_notes() {
 async fn cancellation_hides_the_entry_notes() {
     let fixture = create_house_with_entry_notes().await;
 
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     assert!(fixture.get_cleaner_detail().await["entryNotes"].is_null());
 }
@@ -178,7 +178,7 @@ async fn cancellation_hides_the_reports_and_photos_of_other_cleanings() {
     let (_, evidence_id) = fixture.create_report_with_photo().await;
     switch_to_new_cleaner(&mut fixture, "2031-03-05").await;
 
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     let detail = fixture.get_cleaner_detail().await;
     assert_eq!(detail["openReports"], json!([]));

@@ -69,7 +69,7 @@ async fn only_the_owner_reads_the_reservation_that_produced_the_cleaning() {
 async fn only_the_owner_reads_who_has_an_extra_fee_for_the_cleaning() {
     let fixture = CleaningFixture::create().await;
     let cleaner_id = fixture.tenant.cleaner.id;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
     let path = format!("/cleaners/{cleaner_id}/extra-fees");
     let request = json!({
         "id": Uuid::new_v4(),

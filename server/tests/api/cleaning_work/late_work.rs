@@ -7,7 +7,7 @@ use crate::{reports::CleaningFixture, support::START_TIME};
 
 async fn create_cancelled_cleaning() -> CleaningFixture {
     let fixture = CleaningFixture::create().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
     fixture
 }
 
@@ -80,7 +80,7 @@ async fn replay_of_work_from_before_the_cancellation_raises_no_alert() {
         fixture.send_photo(&photo).await.expect_success();
     };
     send_operations().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     send_operations().await;
 

@@ -44,7 +44,7 @@ async fn unticked_todo_carries_to_the_next_cleaning() {
 async fn todo_of_a_cancelled_cleaning_moves_to_the_next_cleaning() {
     let (fixture, todo) = create_todo_and_next_cleaning().await;
 
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     assert_eq!(fixture.get_owner_detail().await["todos"], json!([]));
     assert_eq!(fixture.list_planned_dates(&todo).await, ["2031-03-05"]);
@@ -53,7 +53,7 @@ async fn todo_of_a_cancelled_cleaning_moves_to_the_next_cleaning() {
 #[tokio::test]
 async fn late_tick_on_a_cancelled_cleaning_takes_the_todo_off_the_next_cleaning() {
     let (fixture, todo) = create_todo_and_next_cleaning().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     fixture.send_todo_tick(&todo, true).await.expect_success();
 

@@ -58,7 +58,7 @@ async fn every_n_does_not_count_cancelled_cleanings() {
         .create_todo(json!({ "type": "everyN", "n": 2 }))
         .await;
 
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     assert_eq!(
         fixture.list_planned_dates(&todo).await,

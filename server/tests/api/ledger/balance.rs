@@ -100,7 +100,7 @@ async fn fee_change_does_not_affect_a_finished_cleaning() {
 #[tokio::test]
 async fn finish_after_cancellation_earns_no_fee() {
     let fixture = CleaningFixture::create().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     finish_without_uploads(&fixture.tenant, fixture.cleaning_id, START_TIME).await;
 

@@ -10,7 +10,7 @@ use crate::{
 #[tokio::test]
 async fn fee_for_a_cancelled_cleaning_counts_and_names_its_house() {
     let fixture = CleaningFixture::create().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
     let fields = json!({ "cleaningId": fixture.cleaning_id, "amountCents": 5000 });
 
     create_extra_fee(&fixture.tenant, fields).await;

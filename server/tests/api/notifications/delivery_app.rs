@@ -14,7 +14,10 @@ use virada_server::{
 };
 
 use super::{FakeMailer, fake_push_gateway::FakePushGateway};
-use crate::support::{ApiClient, Tenant, TestApp, spawn_app_with};
+use crate::{
+    messages::send_message,
+    support::{ApiClient, Tenant, TestApp, spawn_app_with},
+};
 
 /// A server with one tenant, whose owner and cleaner have each registered a device.
 pub struct DeliveryApp {
@@ -90,19 +93,7 @@ impl DeliveryApp {
 
     pub async fn send_cleaner_message(&self, text: &str) {
         let cleaner = &self.tenant.cleaner;
-        let request = json!({ "id": Uuid::new_v4(), "text": text });
-        let path = format!("/cleaners/{}/messages", cleaner.id);
-        cleaner.api.post(&path, &request).await.expect_success();
-    }
-
-    pub async fn cancel_cleaning(&self, cleaning_id: Uuid) {
-        let path = format!("/cleanings/{cleaning_id}/cancel");
-        self.tenant
-            .owner
-            .api
-            .post(&path, &json!({}))
-            .await
-            .expect_success();
+        send_message(&cleaner.api, cleaner, text).await;
     }
 
     pub async fn run_delivery_jobs(&self) {

@@ -145,7 +145,8 @@ async fn reminder_is_not_pushed_after_midnight() {
 #[tokio::test]
 async fn cancelled_cleaning_has_no_reminder() {
     let app = spawn_delivery_app().await;
-    app.cancel_cleaning(app.tenant.create_cleaning("2031-03-05").await)
+    app.tenant
+        .cancel_cleaning(app.tenant.create_cleaning("2031-03-05").await)
         .await;
 
     assert_eq!(run_job_at(&app, "2031-03-04T19:00:00-05:00").await.len(), 0);

@@ -47,7 +47,8 @@ async fn each_caller_lists_only_their_own_notifications() {
 async fn pages_run_from_newest_to_oldest() {
     let app = spawn_delivery_app().await;
     let api = &app.tenant.cleaner.api;
-    app.cancel_cleaning(app.tenant.create_cleaning("2031-03-08").await)
+    app.tenant
+        .cancel_cleaning(app.tenant.create_cleaning("2031-03-08").await)
         .await;
 
     let first_page = api.get("/notifications?limit=1").await.expect_success();

@@ -56,7 +56,7 @@ async fn failed_booking_is_not_retried_after_the_cancellation() {
     let cleaning_id = app.tenant.create_cleaning("2031-03-08").await;
     app.run_delivery_jobs().await;
     app.gateway.set_behavior(PushBehavior::Accept);
-    app.cancel_cleaning(cleaning_id).await;
+    app.tenant.cancel_cleaning(cleaning_id).await;
 
     app.run_delivery_jobs_after(1).await;
 

@@ -124,7 +124,7 @@ async fn cancelled_cleaning_in_between_is_skipped() {
     fixture
         .upload_area_photo(cancelled_id, "Bedroom", "after")
         .await;
-    fixture.cancel_cleaning(cancelled_id).await;
+    fixture.tenant.cancel_cleaning(cancelled_id).await;
     let (report_id, _) = fixture.create_photographed_report(Some("Bedroom")).await;
 
     let kit = fixture.get_claim_kit(report_id).await;

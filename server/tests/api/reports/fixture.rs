@@ -63,16 +63,6 @@ impl CleaningFixture {
         self.tenant.owner.api.delete(&path).await.expect_success();
     }
 
-    pub async fn cancel_cleaning(&self, cleaning_id: Uuid) {
-        let path = format!("/cleanings/{cleaning_id}/cancel");
-        self.tenant
-            .owner
-            .api
-            .post(&path, &json!({}))
-            .await
-            .expect_success();
-    }
-
     /// Returns the new cleaner who now has the cleaning.
     pub async fn reassign_cleaning(&self) -> TestCleaner {
         let owner = &self.tenant.owner;

@@ -81,7 +81,7 @@ async fn report_lists_photos_uploaded_before_it_and_expected_ones() {
 #[tokio::test]
 async fn report_after_cancellation_is_stored() {
     let fixture = CleaningFixture::create().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     fixture.create_report(json!({})).await;
 

@@ -144,7 +144,7 @@ async fn replayed_unflag_does_not_remove_a_newer_flag() {
 async fn flag_after_reassignment_and_cancellation_is_stored() {
     let fixture = CleaningFixture::create().await;
     fixture.reassign_cleaning().await;
-    fixture.cancel_cleaning(fixture.cleaning_id).await;
+    fixture.tenant.cancel_cleaning(fixture.cleaning_id).await;
 
     fixture.flag_item("Coffee").await;
 

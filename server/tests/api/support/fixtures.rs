@@ -146,4 +146,13 @@ impl Tenant {
         let request = json!({ "id": Uuid::new_v4(), "date": date });
         get_id(&self.owner.api.post(&path, &request).await.expect_success())
     }
+
+    pub async fn cancel_cleaning(&self, cleaning_id: Uuid) {
+        let path = format!("/cleanings/{cleaning_id}/cancel");
+        self.owner
+            .api
+            .post(&path, &json!({}))
+            .await
+            .expect_success();
+    }
 }
