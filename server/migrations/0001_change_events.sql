@@ -16,3 +16,13 @@ BEGIN
     RETURN NULL;
 END
 $$;
+
+-- Publishes the same payloads once per INSERT statement, for the tables into which a sync inserts
+-- thousands of rows. The trigger names its transition table inserted_rows.
+CREATE FUNCTION publish_inserted_rows() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('row_changes', concat_ws(' ', TG_TABLE_NAME, owner_id, cleaner_id))
+    FROM inserted_rows GROUP BY owner_id, cleaner_id;
+    RETURN NULL;
+END
+$$;

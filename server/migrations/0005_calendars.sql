@@ -72,4 +72,4 @@ CREATE TABLE reservations (
 );
 
 CREATE INDEX ON reservations (connection_id);
-CREATE INDEX ON reservations (house_id, checkout_date);
+CREATE INDEX ON reservations (house_id, checkout_date, checkin_date);

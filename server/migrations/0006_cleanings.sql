@@ -38,6 +38,9 @@ CREATE INDEX ON cleanings (house_id, checkout_date);
 CREATE INDEX ON cleanings (cleaner_id, checkout_at);
 CREATE INDEX ON cleanings (owner_id, checkout_at);
 CREATE INDEX ON cleanings (checkout_at) WHERE status IN ('scheduled', 'in_progress');
+-- Lets the risk job skip the past cleanings that nobody finished.
+CREATE INDEX ON cleanings (coalesce(next_checkin_at, checkout_at), checkout_at)
+WHERE status IN ('scheduled', 'in_progress');
 -- These cleanings are listed whatever their date.
 CREATE INDEX ON cleanings (owner_id, house_id)
 WHERE status = 'in_progress' OR (status = 'scheduled' AND confirmation_status = 'declined');
@@ -45,7 +48,10 @@ WHERE status = 'in_progress' OR (status = 'scheduled' AND confirmation_status = 
 CREATE INDEX ON cleanings (house_id, cleaner_id) WHERE status IN ('scheduled', 'in_progress');
 CREATE INDEX ON cleanings (cleaner_id, finish_received_at) WHERE finish_received_at IS NOT NULL;
 
-CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON cleanings
+CREATE TRIGGER publish_insert AFTER INSERT ON cleanings REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION publish_inserted_rows();
+
+CREATE TRIGGER publish_change AFTER UPDATE OR DELETE ON cleanings
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');
 
 -- Every cleaner that a cleaning has had. Work that arrives late is accepted from any of them.
@@ -76,8 +82,21 @@ BEGIN
 END
 $$;
 
-CREATE TRIGGER record_assignment AFTER INSERT OR UPDATE OF cleaner_id ON cleanings
+CREATE TRIGGER record_assignment AFTER UPDATE OF cleaner_id ON cleanings
 FOR EACH ROW WHEN (NEW.cleaner_id IS NOT NULL) EXECUTE FUNCTION record_cleaning_assignment();
+
+-- Once per statement, because a sync inserts thousands of cleanings.
+CREATE FUNCTION record_initial_assignments() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO cleaning_assignments (cleaning_id, cleaner_id, owner_id)
+    SELECT id, cleaner_id, owner_id FROM inserted_rows WHERE cleaner_id IS NOT NULL;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER record_initial_assignments
+AFTER INSERT ON cleanings REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION record_initial_assignments();
 
 CREATE FUNCTION reset_cleaning_confirmation() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

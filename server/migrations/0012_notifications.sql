@@ -26,7 +26,10 @@ CREATE TABLE notifications (
 CREATE INDEX ON notifications (owner_id, recipient_id, sequence_number);
 CREATE INDEX ON notifications (owner_id, recipient_id) WHERE read_at IS NULL;
 
-CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON notifications
+CREATE TRIGGER publish_insert AFTER INSERT ON notifications REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION publish_inserted_rows();
+
+CREATE TRIGGER publish_change AFTER UPDATE OR DELETE ON notifications
 FOR EACH ROW EXECUTE FUNCTION publish_row_change('owner_id', 'cleaner_id');
 
 CREATE TABLE notification_deliveries (

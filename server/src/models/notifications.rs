@@ -31,15 +31,18 @@ pub async fn insert_notifications(
     if notifications.is_empty() {
         return Ok(());
     }
+    let ids: Vec<_> = notifications.iter().map(|_| Uuid::now_v7()).collect();
     let cleaner_ids: Vec<_> = notifications.iter().map(|row| row.cleaner_id).collect();
     let events: Vec<_> = notifications.iter().map(|row| row.event).collect();
     let payloads: Vec<_> = notifications.iter().map(|row| Json(&row.payload)).collect();
     sqlx::query!(
         "WITH inserted AS (
              INSERT INTO notifications
-                 (id, owner_id, batch_id, created_at, cleaner_id, event, payload, summarized)
-             SELECT gen_random_uuid(), $1, $2, $3, batch.*
-             FROM unnest($4::uuid[], $5::notification_event[], $6::jsonb[], $7::boolean[]) AS batch
+                 (owner_id, batch_id, created_at, id, cleaner_id, event, payload, summarized)
+             SELECT $1, $2, $3, batch.*
+             FROM unnest(
+                 $4::uuid[], $5::uuid[], $6::notification_event[], $7::jsonb[], $8::boolean[]
+             ) AS batch
              RETURNING id, sequence_number, cleaner_id, event, summarized
          ), first_summarized AS (
              SELECT min(sequence_number) FROM inserted WHERE summarized GROUP BY cleaner_id
@@ -56,6 +59,7 @@ pub async fn insert_notifications(
         batch.owner_id,
         Uuid::now_v7(),
         batch.created_at.to_sqlx(),
+        &ids,
         cleaner_ids as _,
         events as _,
         payloads as _,

@@ -18,9 +18,11 @@ pub async fn list_schedule_cleaning_ids(
     sqlx::query_scalar!(
         r#"WITH candidates AS (
                SELECT * FROM cleanings WHERE owner_id = $1 AND status = 'in_progress'
-               UNION
-               SELECT * FROM cleanings WHERE checkout_at > $3::timestamptz - interval '9 days'
-               UNION
+               UNION ALL
+               SELECT * FROM cleanings
+               WHERE checkout_at > $3::timestamptz - interval '9 days'
+                   AND status NOT IN ('in_progress', 'finished')
+               UNION ALL
                SELECT * FROM cleanings WHERE finish_received_at > $3 - interval '2 days'
            )
            SELECT candidates.id AS "id!"

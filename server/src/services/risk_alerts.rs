@@ -19,6 +19,9 @@ use crate::{
     state::AppState,
 };
 
+/// For a much longer list of ids, PostgreSQL scans whole tables instead of their indexes.
+const CANDIDATE_BATCH_SIZE: usize = 100;
+
 /// The ids of the cleanings with a risk that has not alerted yet, by owner id.
 pub async fn find_cleanings_to_alert(state: &AppState) -> AppResult<HashMap<Uuid, Vec<Uuid>>> {
     let now = state.now();
@@ -26,17 +29,19 @@ pub async fn find_cleanings_to_alert(state: &AppState) -> AppResult<HashMap<Uuid
     let candidate_ids =
         risk_alerts::list_candidate_cleaning_ids(&state.pool, start_at.into(), end_at.into())
             .await?;
-    let sent_alerts: HashSet<_> =
-        HashSet::from_iter(risk_alerts::list_risk_alerts(&state.pool, &candidate_ids).await?);
 
     let mut ids_by_owner: HashMap<_, Vec<_>> = HashMap::new();
-    for cleaning in list_cleaning_progress(&state.pool, &candidate_ids).await? {
-        let is_new = |reason| !sent_alerts.contains(&(cleaning.id, reason));
-        if list_risks(&cleaning, now)?.into_iter().any(is_new) {
-            ids_by_owner
-                .entry(cleaning.owner_id)
-                .or_default()
-                .push(cleaning.id);
+    for batch_ids in candidate_ids.chunks(CANDIDATE_BATCH_SIZE) {
+        let sent_alerts: HashSet<_> =
+            HashSet::from_iter(risk_alerts::list_risk_alerts(&state.pool, batch_ids).await?);
+        for cleaning in list_cleaning_progress(&state.pool, batch_ids).await? {
+            let is_new = |reason| !sent_alerts.contains(&(cleaning.id, reason));
+            if list_risks(&cleaning, now)?.into_iter().any(is_new) {
+                ids_by_owner
+                    .entry(cleaning.owner_id)
+                    .or_default()
+                    .push(cleaning.id);
+            }
         }
     }
     Ok(ids_by_owner)

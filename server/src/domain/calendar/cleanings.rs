@@ -134,7 +134,8 @@ fn should_restore(cleaning: &Cleaning, occupancies: &OccupancyChange) -> bool {
 
 fn build_cleaning(date: Date, checkouts: &[Occupancy], context: &PlanContext) -> Cleaning {
     Cleaning {
-        id: Uuid::new_v4(),
+        // Time-ordered ids keep the inserts of a sync on a few index pages.
+        id: Uuid::now_v7(),
         reservation_id: select_reservation_id(checkouts, None),
         cleaner_id: context.default_cleaner_id,
         checkout_date: date,

@@ -49,7 +49,7 @@ pub fn apply_feed(calendar: &mut HouseCalendar, source: ConnectionFeed, today: D
     for (event_index, event) in events.into_iter().enumerate() {
         if !matched_indexes.contains(&event_index) && event.period.checkout_date >= today {
             calendar.reservations.push(Reservation {
-                id: Uuid::new_v4(),
+                id: Uuid::now_v7(),
                 connection_id,
                 event,
                 missing_from_feed: false,

@@ -41,14 +41,16 @@ pub async fn list_house_overviews(
                   connections.total_count AS "connection_count!",
                   connections.failing_count AS "failing_connection_count!",
                   ARRAY(
-                      -- The weeks before and after today, and the nearest cleaning beyond each.
+                      -- The coming week, the nearest cleaning on either side of it, and the open
+                      -- cleanings that may be at risk.
                       SELECT id FROM cleanings
                       WHERE house_id = houses.id AND status <> 'cancelled'
                           AND checkout_date > today - $3::int AND checkout_date < today + $3
+                          AND (checkout_date >= today OR status <> 'finished')
                       UNION ALL (
                           SELECT id FROM cleanings
                           WHERE house_id = houses.id AND status <> 'cancelled'
-                              AND checkout_date <= today - $3
+                              AND checkout_date < today
                           ORDER BY checkout_date DESC LIMIT 1
                       )
                       UNION ALL (

@@ -21,9 +21,10 @@ struct StatementCounter;
 
 impl<S: Subscriber> Layer<S> for StatementCounter {
     fn on_event(&self, event: &Event, _context: Context<S>) {
-        // SQLx looks up each enum type once per pooled connection.
-        let is_type_lookup = format!("{event:?}").contains("regtype");
-        if !is_type_lookup {
+        // Each new pooled connection applies its settings and looks up the enum types.
+        let text = format!("{event:?}");
+        let is_connection_setup = text.contains("random_page_cost") || text.contains("regtype");
+        if !is_connection_setup {
             STATEMENT_COUNT.set(STATEMENT_COUNT.get() + 1);
         }
     }
