@@ -6,16 +6,17 @@ use super::cleanings::{CleaningSummary, selections::PageBounds};
 use crate::domain::enums::ConfirmationStatus;
 
 /// A page of the cleaner's cleanings that are in progress, finished today, or scheduled from
-/// 7 days ago onward.
-pub async fn list_schedule_cleaning_ids(
+/// 7 days ago onward. It is the most frequent read, so it loads the summaries in the same statement.
+pub async fn list_schedule_cleanings(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     cleaner_id: Uuid,
     now: Timestamp,
     bounds: PageBounds,
-) -> sqlx::Result<Vec<Uuid>> {
+) -> sqlx::Result<Vec<CleaningSummary>> {
     // An index cannot serve a house-local date, so `candidates` has wider bounds on instants.
-    sqlx::query_scalar!(
+    sqlx::query_as!(
+        CleaningSummary,
         r#"WITH candidates AS (
                SELECT * FROM cleanings WHERE owner_id = $1 AND status = 'in_progress'
                UNION ALL
@@ -25,7 +26,16 @@ pub async fn list_schedule_cleaning_ids(
                UNION ALL
                SELECT * FROM cleanings WHERE finish_received_at > $3 - interval '2 days'
            )
-           SELECT candidates.id AS "id!"
+           SELECT candidates.id AS "id!", house_id AS "house_id!", houses.name AS house_name,
+                  address, timezone, reservation_id, cleaner_id,
+                  (SELECT display_name FROM cleaners WHERE id = $2) AS cleaner_name,
+                  checkout_date AS "checkout_date!", checkout_at AS "checkout_at!", next_checkin_at,
+                  same_day AS "same_day!", status AS "status!", cancelled_by,
+                  confirmation_status AS "confirmation_status!", date_changed AS "date_changed!",
+                  started_at, finished_at,
+                  coalesce(candidates.fee_cents, houses.fee_cents) AS "fee_cents!",
+                  (SELECT count(*) FROM todo_instances WHERE cleaning_id = candidates.id)
+                      AS "todo_count!"
            FROM candidates JOIN houses ON houses.id = house_id,
                LATERAL (SELECT ($3 AT TIME ZONE timezone)::date AS today) AS local
            WHERE houses.owner_id = $1 AND cleaner_id = $2

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{
     cleanings::{
-        lists::{load_cleaning_page, parse_page_bounds},
+        lists::{build_cleaning_page, parse_page_bounds},
         require_open_cleaning,
     },
     risk_alerts::alert_new_risks,
@@ -36,11 +36,9 @@ pub async fn deliver_schedule(
 ) -> AppResult<Page<CleaningSummary>> {
     let bounds = parse_page_bounds(query, MAX_PAGE_SIZE)?;
     let now = state.now().into();
-    let mut connection = state.pool.acquire().await?;
-    let ids =
-        schedule::list_schedule_cleaning_ids(&mut *connection, owner_id, cleaner_id, now, bounds)
-            .await?;
-    let mut page = load_cleaning_page(&mut *connection, owner_id, &ids, bounds).await?;
+    let cleanings =
+        schedule::list_schedule_cleanings(&state.pool, owner_id, cleaner_id, now, bounds).await?;
+    let mut page = build_cleaning_page(cleanings, bounds);
 
     let mut newly_delivered = Vec::new();
     for cleaning in &mut page.items {
@@ -50,7 +48,7 @@ pub async fn deliver_schedule(
         }
     }
     if !newly_delivered.is_empty() {
-        schedule::mark_delivered(&mut *connection, cleaner_id, &newly_delivered).await?;
+        schedule::mark_delivered(&state.pool, cleaner_id, &newly_delivered).await?;
     }
     Ok(page)
 }

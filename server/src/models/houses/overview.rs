@@ -41,7 +41,7 @@ pub async fn list_house_overviews(
                   connections.total_count AS "connection_count!",
                   connections.failing_count AS "failing_connection_count!",
                   ARRAY(
-                      -- The coming week, the nearest cleaning on either side of it, and the open
+                      -- The coming week, the nearest cleaning on either side of today, and the open
                       -- cleanings that may be at risk.
                       SELECT id FROM cleanings
                       WHERE house_id = houses.id AND status <> 'cancelled'
@@ -56,7 +56,7 @@ pub async fn list_house_overviews(
                       UNION ALL (
                           SELECT id FROM cleanings
                           WHERE house_id = houses.id AND status = 'scheduled'
-                              AND checkout_date >= today + $3
+                              AND checkout_date > today
                           ORDER BY checkout_date LIMIT 1
                       )
                       UNION ALL

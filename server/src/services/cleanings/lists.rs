@@ -69,18 +69,26 @@ pub fn parse_page_bounds(page: &PageQuery, default_limit: i64) -> AppResult<Page
 }
 
 /// `cleaning_ids` were selected with `bounds`.
-pub async fn load_cleaning_page(
+async fn load_cleaning_page(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     cleaning_ids: &[Uuid],
     bounds: PageBounds,
 ) -> AppResult<Page<CleaningSummary>> {
     let cleanings = list_cleanings(executor, owner_id, cleaning_ids).await?;
-    Ok(Page::from_rows(cleanings, bounds.limit, |cleaning| {
+    Ok(build_cleaning_page(cleanings, bounds))
+}
+
+/// `cleanings` were selected with `bounds`.
+pub fn build_cleaning_page(
+    cleanings: Vec<CleaningSummary>,
+    bounds: PageBounds,
+) -> Page<CleaningSummary> {
+    Page::from_rows(cleanings, bounds.limit, |cleaning| {
         let cursor = CleaningCursor {
             checkout_at: cleaning.checkout_at,
             id: cleaning.id,
         };
         cursor.to_string()
-    }))
+    })
 }

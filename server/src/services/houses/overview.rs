@@ -23,8 +23,10 @@ use crate::{
 /// Sorted by next cleaning, then by name. Houses without a next cleaning come last.
 pub async fn list_house_cards(state: &AppState, owner_id: Uuid) -> AppResult<Vec<HouseCard>> {
     let now = state.now();
-    let mut connection = state.pool.acquire().await?;
-    let houses = list_house_overviews(&mut *connection, owner_id, now.into()).await?;
+    let (houses, week_reservations) = tokio::try_join!(
+        list_house_overviews(&state.pool, owner_id, now.into()),
+        list_week_reservations(&state.pool, owner_id, now.into()),
+    )?;
     let cleaning_ids: Vec<_> = houses
         .iter()
         .flat_map(|house| &house.cleaning_ids)
@@ -32,15 +34,14 @@ pub async fn list_house_cards(state: &AppState, owner_id: Uuid) -> AppResult<Vec
         .collect();
 
     let mut cleanings_by_house: HashMap<_, Vec<_>> = HashMap::new();
-    for cleaning in list_cleaning_progress(&mut *connection, &cleaning_ids).await? {
+    for cleaning in list_cleaning_progress(&state.pool, &cleaning_ids).await? {
         cleanings_by_house
             .entry(cleaning.house_id)
             .or_default()
             .push(cleaning);
     }
     let mut reservations_by_house: HashMap<_, Vec<_>> = HashMap::new();
-    for (house_id, period) in list_week_reservations(&mut *connection, owner_id, now.into()).await?
-    {
+    for (house_id, period) in week_reservations {
         reservations_by_house
             .entry(house_id)
             .or_default()
