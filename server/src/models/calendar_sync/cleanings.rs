@@ -74,10 +74,7 @@ pub async fn upsert_cleanings(
              checkout_overridden = excluded.checkout_overridden,
              checkin_overridden = excluded.checkin_overridden,
              status = excluded.status,
-             cancelled_by = excluded.cancelled_by,
-             confirmation_status = CASE cleanings.status
-                 WHEN 'cancelled' THEN 'undelivered' ELSE cleanings.confirmation_status
-             END",
+             cancelled_by = excluded.cancelled_by",
         house.owner_id,
         house.id,
         now,
