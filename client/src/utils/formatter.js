@@ -25,8 +25,9 @@ export const createFormatter = (language, t) => {
     return key && t(key);
   };
 
-  /** "11:00 AM" */
-  const formatTime = (instant, timeZone) => formatPattern(instant, timeZone, "LT");
+  /** "11:00 AM", with a no-break space. */
+  const formatTime = (instant, timeZone) =>
+    formatPattern(instant, timeZone, "LT").replace(" ", "\u00a0");
 
   /** "EST", or "" when `timeZone` shows the same time as the phone. */
   const formatZoneLabel = (instant, timeZone) => {
