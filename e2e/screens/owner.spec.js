@@ -15,8 +15,6 @@ test("owner houses", async ({ tour }) => {
   await captureScreen("houses push prompt");
   await tapKey("notifications.prompt.owner");
   await captureScreen("houses");
-  await tapKey("cleanings.assign");
-  await captureSheet("assign cleaner");
   await tapKey("calendars.fix");
   await captureScreen("calendars");
   await tapKey("calendars.replace");
@@ -29,6 +27,8 @@ test("owner houses", async ({ tour }) => {
   await captureSheet("add cleaning");
   await tapText(t("cleanings.confirmations.confirmed"));
   await captureScreen("review scheduled");
+  await tapKey("cleanings.reassign");
+  await captureSheet("assign cleaner");
   await tapKey("cleanings.changeTimes");
   await captureSheet("change times");
   await tapText(t("common.optionsFor", { name: "Harbor Cottage" }));

@@ -3,12 +3,7 @@ import { createCredentials } from "../support/fixtures.js";
 import { test } from "./tour.js";
 
 /** Captures a screen while its `urlPattern` request is pending and after it fails, then retries. */
-const captureRequestStates = async (
-  { page, t, captureScreen, tapKey },
-  name,
-  urlPattern,
-  openScreen,
-) => {
+const captureRequestStates = async ({ page, t, captureScreen }, name, urlPattern, openScreen) => {
   let releaseRequests;
   const released = new Promise((resolve) => (releaseRequests = resolve));
   await page.route(urlPattern, (route) => released.then(() => route.abort()));
@@ -20,8 +15,11 @@ const captureRequestStates = async (
   await errorTitle.waitFor();
   await captureScreen(`${name} error`);
 
-  await tapKey("common.retry");
   await page.unroute(urlPattern);
+  // A live update may have reloaded the screen already, and removed the button.
+  await page
+    .getByRole("button", { name: t("common.retry") })
+    .evaluateAll(([button]) => button?.click());
   await errorTitle.waitFor({ state: "hidden" });
 };
 
