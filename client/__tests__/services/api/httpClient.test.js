@@ -104,6 +104,7 @@ test("a Wi-Fi sign-in page's 401 does not call onUnauthorized", async () => {
 test.each([
   ["a success", true, respondWithHouse],
   ["an API error", true, respondWithError(404, "not_found")],
+  ["a 503", false, respondWithError(503, "service_unavailable")],
   ["no response", false, dropRequest],
   ["a 200 with HTML", false, respondWithHtml(200)],
 ])("%s reports the server's reachability as %s", async (_, isReachable, responder) => {

@@ -50,7 +50,8 @@ export const createHttpClient = ({
       return data;
     } catch (cause) {
       const error = toAppError(cause);
-      onReachabilityChange?.(error.code !== "network");
+      // During an outage too, the screens must say that their data may be old.
+      onReachabilityChange?.(error.code !== "network" && error.status !== 503);
       if (error.status === 401) onUnauthorized?.();
       throw error;
     }
